@@ -1,0 +1,7 @@
+import type { Account } from "@/domain/account/account";
+
+export type AccountApi = {
+  getAccount(input: null): Account;
+};
+
+export type DeletionApi = object;

@@ -1,0 +1,5 @@
+export type HubeauClient = { baseUrl: string };
+
+export function createHubeauClient(baseUrl: string): HubeauClient {
+  return { baseUrl };
+}
