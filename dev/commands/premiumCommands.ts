@@ -1,0 +1,3 @@
+import type { DevCommand } from "@/dev/backend/DevContext";
+
+export const premiumCommands: DevCommand[] = [];

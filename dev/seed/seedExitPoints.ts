@@ -1,0 +1,4 @@
+import type { DevContext } from "@/dev/backend/DevContext";
+import type { TestUser } from "@/dev/seed/users";
+
+export async function seedExitPoints(_context: DevContext, _user: TestUser): Promise<void> {}
