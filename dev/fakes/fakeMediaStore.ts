@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from "node:fs/promises";
+import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import type { MediaStore } from "@/functions/services/ServerServices";
@@ -14,6 +14,7 @@ export function createFakeMediaStore(directory: string, baseUrl: string): FakeMe
       await writeFile(path.join(directory, key), bytes);
       return `${baseUrl}/${key}`;
     },
+    get: (key) => readFile(path.join(directory, key)),
     delete: (key) => rm(path.join(directory, key), { force: true }),
   };
 }

@@ -23,6 +23,8 @@ export type Push = {
 export type MediaStore = {
   /** Stores `bytes` under `key`, replacing any previous file, and returns the file's URL. */
   put(bytes: Uint8Array, key: string): Promise<string>;
+  /** Returns the bytes stored under `key`, for attachment to an e-mail. */
+  get(key: string): Promise<Uint8Array>;
   /** Succeeds also if `key` does not exist. */
   delete(key: string): Promise<void>;
 };
