@@ -34,7 +34,7 @@ function createNodeProject(displayName, directories) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    createNodeProject("unit", ["domain", "dev", "scripts"]),
+    createNodeProject("unit", ["domain", "dev", "scripts", "outbox", "catches"]),
     createNodeProject("server", ["functions", "rules"]),
     createNodeProject("recorded", ["recorded"]),
   ],

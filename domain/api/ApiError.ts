@@ -15,6 +15,7 @@ const API_ERROR_REASONS = [
   "premium-required",
   "rate-limited",
   "service-unavailable",
+  "storage-failed",
   "unauthenticated",
 ] as const;
 
@@ -39,7 +40,11 @@ export function getErrorReason(error: unknown): ApiErrorReason {
   return error instanceof ApiError ? error.reason : "internal";
 }
 
-/** Returns true if the request that failed with `error` may succeed when repeated unchanged. */
+/** Returns true if a request that failed with `reason` may succeed when repeated unchanged. */
+export function isTransientReason(reason: ApiErrorReason): boolean {
+  return ["internal", "network", "service-unavailable"].includes(reason);
+}
+
 export function isTransientError(error: unknown): boolean {
-  return ["internal", "network", "service-unavailable"].includes(getErrorReason(error));
+  return isTransientReason(getErrorReason(error));
 }
