@@ -28,6 +28,7 @@ const APP_LAYERS = [
   "photos",
   "catches",
   "reports",
+  "mapTab",
   "settings",
   "app",
 ];
