@@ -1,7 +1,40 @@
-import type { ReceiptVerifier } from "@/functions/services/ServerServices";
+import { randomUUID } from "node:crypto";
+import { appendFileSync, existsSync, readFileSync } from "node:fs";
+import path from "node:path";
 
-export type FakeStore = ReceiptVerifier;
+import type { ReceiptVerifier, Subscription } from "@/functions/services/ServerServices";
 
-export function createFakeStore(_stateDirectory: string): FakeStore {
-  return { verifyReceipt: async () => null };
+type StoreRecord = { receipt: string; subscription: Subscription };
+
+export type FakeStore = ReceiptVerifier & {
+  /** Creates, renews or ends the user's one subscription, and returns its receipt. */
+  setSubscriptionExpiry(userId: string, expiresAt: number): string;
+  findRecord(userId: string): StoreRecord | null;
+};
+
+/** Stands in for an app store. Its records are in a file, which all function processes share. */
+export function createFakeStore(stateDirectory: string): FakeStore {
+  const logPath = path.join(stateDirectory, "subscriptions.jsonl");
+
+  function readRecords(): StoreRecord[] {
+    if (!existsSync(logPath)) return [];
+    const lines = readFileSync(logPath, "utf8").split("\n").filter(Boolean);
+    return lines.map((line) => JSON.parse(line));
+  }
+
+  function findRecord(userId: string): StoreRecord | null {
+    return readRecords().findLast(({ subscription }) => subscription.userId === userId) ?? null;
+  }
+
+  return {
+    findRecord,
+    setSubscriptionExpiry(userId, expiresAt) {
+      const receipt = findRecord(userId)?.receipt ?? randomUUID();
+      const subscription = { id: `subscription-${userId}`, userId, expiresAt };
+      appendFileSync(logPath, `${JSON.stringify({ receipt, subscription })}\n`);
+      return receipt;
+    },
+    verifyReceipt: async (receipt) =>
+      readRecords().findLast((record) => record.receipt === receipt)?.subscription ?? null,
+  };
 }

@@ -29,9 +29,17 @@ export type MediaStore = {
   delete(key: string): Promise<void>;
 };
 
+export type Subscription = {
+  /** The store's identifier, which a renewal does not change. */
+  id: string;
+  /** The account that the app named to the store at the purchase. */
+  userId: string;
+  expiresAt: number;
+};
+
 export type ReceiptVerifier = {
   /** Returns the subscription's current state, or null if the store did not issue `receipt`. */
-  verifyReceipt(receipt: string): Promise<{ userId: string; expiresAt: number } | null>;
+  verifyReceipt(receipt: string): Promise<Subscription | null>;
 };
 
 export type WeatherSource = {
