@@ -1,11 +1,11 @@
-import { type Schema, ValidationError } from "yup";
+import { type Lazy, type Schema, ValidationError } from "yup";
 
 import { ApiError } from "@/domain/api/ApiError";
 
 const MAX_MESSAGE_LENGTH = 200;
 
 /** Returns `input` as `schema` casts it, without unknown fields, or throws `invalid-input`. */
-export function parseInput<Value>(schema: Schema<Value>, input: unknown): Value {
+export function parseInput<Value>(schema: Schema<Value> | Lazy<Value>, input: unknown): Value {
   try {
     return schema.validateSync(input, { stripUnknown: true });
   } catch (error) {

@@ -1,0 +1,61 @@
+import { millisecondsInHour } from "date-fns/constants";
+
+import type { AlertNotification } from "@/domain/alerts/event";
+import { formatMove } from "@/domain/alerts/formatMove";
+import { formatTimeOfDay } from "@/domain/alerts/quietHours";
+import type { AlertCondition } from "@/domain/alerts/rule";
+import { formatValueWithUnit } from "@/domain/format/numbers";
+import type { Language } from "@/domain/language";
+import type { PushPayload } from "@/domain/notifications/push";
+import { formatStationLabel, type Station } from "@/domain/stations/station";
+import type { User } from "@/functions/firestore/users";
+
+const PUSH_LIFETIME_MS = millisecondsInHour;
+
+const TEXTS = {
+  fr: {
+    change: { rise: "Débit en hausse", fall: "Débit en baisse" },
+    flow: { rise: "Débit au-dessus de", fall: "Débit en dessous de" },
+    height: { rise: "Hauteur au-dessus de", fall: "Hauteur en dessous de" },
+    formatBody: (summary: string, move: string, time: string) =>
+      `${summary}\u00a0: ${move}, mesure de ${time}.`,
+  },
+  en: {
+    change: { rise: "Flow rising", fall: "Flow falling" },
+    flow: { rise: "Flow above", fall: "Flow below" },
+    height: { rise: "Height above", fall: "Height below" },
+    formatBody: (summary: string, move: string, time: string) =>
+      `${summary}: ${move}, measured at ${time}.`,
+  },
+};
+
+function formatSummary(
+  condition: AlertCondition,
+  direction: "rise" | "fall",
+  language: Language,
+): string {
+  if (condition.kind === "change") return TEXTS[language].change[direction];
+  const level = formatValueWithUnit(condition.levelValue, condition.quantity, language);
+  return `${TEXTS[language][condition.quantity][direction]} ${level}`;
+}
+
+export function buildAlertPayload(
+  { event, fromValue, toValue, time }: AlertNotification,
+  condition: AlertCondition,
+  station: Station,
+  { language, timeZone }: Pick<User, "language" | "timeZone">,
+  now: number,
+): PushPayload {
+  return {
+    title: formatStationLabel(station),
+    body: TEXTS[language].formatBody(
+      formatSummary(condition, toValue > fromValue ? "rise" : "fall", language),
+      formatMove(fromValue, toValue, event.quantity, language),
+      formatTimeOfDay(time, timeZone),
+    ),
+    channel: "flow",
+    target: { type: "station", stationCode: station.code },
+    collapseKey: `flow-${station.code}`,
+    expiresAt: now + PUSH_LIFETIME_MS,
+  };
+}
