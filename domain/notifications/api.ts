@@ -1,1 +1,6 @@
-export type NotificationsApi = object;
+import type { PushRegistration, PushUnregistration } from "@/domain/notifications/registration";
+
+export type NotificationsApi = {
+  registerPushToken(input: PushRegistration): null;
+  unregisterPushToken(input: PushUnregistration): null;
+};

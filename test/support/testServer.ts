@@ -19,8 +19,6 @@ import type { PremiumStatus } from "@/domain/account/account";
 import { createFunctions } from "@/functions/createFunctions";
 import { createFakeWeatherSource } from "@/test/support/fakeWeatherSource";
 
-jest.mock("firebase-functions/logger");
-
 /** The server's time at the start of each test: 12:00 in Paris. */
 export const START_TIME = Date.parse("2026-06-15T10:00:00Z");
 

@@ -15,6 +15,8 @@ export type User = Account & {
   /** The language and IANA time zone in which pushes are written. */
   language: Language;
   timeZone: string;
+  /** A session that began before this time, on Firebase Auth's clock, is revoked. */
+  sessionsValidFrom: number;
 };
 
 export function buildNewUser(id: string, pseudonym: string, now: number): User {
@@ -28,6 +30,7 @@ export function buildNewUser(id: string, pseudonym: string, now: number): User {
     pushToken: null,
     language: "fr",
     timeZone: "Europe/Paris",
+    sessionsValidFrom: 0,
   };
 }
 
