@@ -1,3 +1,4 @@
+import { attempt } from "es-toolkit";
 import { number, type NumberSchema, string } from "yup";
 
 /** A client-generated record ID. Being a UUID, it is safe as a Firestore document ID. */
@@ -5,6 +6,14 @@ export const recordIdSchema = string().required().uuid();
 
 /** Epoch milliseconds, within the range that `Date` and Firestore timestamps share. */
 export const timeSchema = number().required().integer().min(0).max(Date.UTC(9999, 0));
+
+export const timeZoneSchema = string()
+  .required()
+  .max(64)
+  .test("time-zone", "timeZone must be an IANA time zone", (timeZone) => {
+    const [error] = attempt(() => new Intl.DateTimeFormat("en", { timeZone }));
+    return error === null;
+  });
 
 /** Parses `text` with a decimal comma or point and any spaces. Returns NaN for anything else. */
 export function parseDecimal(text: string): number {

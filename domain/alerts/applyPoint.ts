@@ -10,18 +10,16 @@ import type { SeriesPoint } from "@/domain/readings/reading";
 
 type PointResult = { rule: AlertRule; event: AlertEvent | null };
 
-/**
- * Moves the baseline to `point` without an event. The reference value follows in the unwatched
- * direction, so that a follow-up measures a new wave from its trough, not from the last peak.
- */
-function moveBaseline(rule: AlertRule, { time, value }: SeriesPoint): AlertRule {
-  const previousReference = rule.referenceValue ?? value;
-  const referenceValue = {
-    rise: Math.min(previousReference, value),
-    fall: Math.max(previousReference, value),
-    both: previousReference,
-  }[rule.direction];
-  return { ...rule, baselineFlow: value, baselineTime: time, isArmed: true, referenceValue };
+function moveBaseline(rule: AlertRule, { time, value }: SeriesPoint): PointResult {
+  return { rule: { ...rule, baselineFlow: value, baselineTime: time, isArmed: true }, event: null };
+}
+
+/** Once the river has receded, a new wave is measured from its trough, not from the last peak. */
+function getReferenceValue(rule: AlertRule, baseline: number): number {
+  const reference = rule.referenceValue ?? baseline;
+  const hasMovedBack =
+    isSignificantMove(rule, reference, baseline) && !isWatchedMove(rule, reference, baseline);
+  return hasMovedBack ? baseline : reference;
 }
 
 function fireRule(rule: AlertRule, baseline: number, { time, value }: SeriesPoint): PointResult {
@@ -31,7 +29,7 @@ function fireRule(rule: AlertRule, baseline: number, { time, value }: SeriesPoin
       baselineFlow: value,
       baselineTime: time,
       isArmed: rule.kind !== "level" || isPastRearmMargin(rule, value),
-      referenceValue: rule.referenceValue ?? baseline,
+      referenceValue: getReferenceValue(rule, baseline),
     },
     event: {
       id: `${rule.id}-${time}`,
@@ -51,14 +49,13 @@ function fireRule(rule: AlertRule, baseline: number, { time, value }: SeriesPoin
 /** Applies the alert formula to one reading. Applying a reading again changes nothing. */
 export function applyPoint(rule: AlertRule, point: SeriesPoint): PointResult {
   const { baselineFlow: baseline, baselineTime } = rule;
-  if (baseline === null) return { rule: moveBaseline(rule, point), event: null };
+  if (baseline === null) return moveBaseline({ ...rule, referenceValue: point.value }, point);
   if (baselineTime !== null && point.time <= baselineTime) return { rule, event: null };
 
   const isDisarmed = rule.kind === "level" && !rule.isArmed;
   if (isDisarmed && !isPastRearmMargin(rule, point.value)) return { rule, event: null };
   if (isWatchedMove(rule, baseline, point.value)) return fireRule(rule, baseline, point);
-  if (isDisarmed || isSignificantMove(rule, baseline, point.value)) {
-    return { rule: moveBaseline(rule, point), event: null };
-  }
+  if (isDisarmed || isSignificantMove(rule, baseline, point.value))
+    return moveBaseline(rule, point);
   return { rule, event: null };
 }

@@ -103,7 +103,8 @@ export function evaluateRule(
   const holdReason = getHoldReason(rule, now);
   if (holdReason) {
     const heldEvents = events.map((event) => ({ ...event, holdReason }));
-    return buildSilentEvaluation(rule, heldEvents);
+    const heldAlert = { ...pendingAlert, event: heldEvents.at(-1) ?? pendingAlert.event };
+    return buildSilentEvaluation({ ...rule, pendingAlert: heldAlert }, heldEvents);
   }
 
   const notification =

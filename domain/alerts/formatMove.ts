@@ -1,3 +1,4 @@
+import { getDelta } from "@/domain/alerts/condition";
 import { formatDecimal, formatValue, QUANTITY_UNITS } from "@/domain/format/numbers";
 import type { Language } from "@/domain/language";
 import type { Quantity } from "@/domain/readings/reading";
@@ -12,7 +13,7 @@ export function formatMove(
   let fromText = formatValue(fromValue, quantity, language);
   let toText = formatValue(toValue, quantity, language);
   if (fromText === toText) {
-    const decimalCount = Math.abs(toValue - fromValue) >= 0.1 ? 1 : 3;
+    const decimalCount = Math.abs(getDelta(fromValue, toValue)) >= 0.1 ? 1 : 3;
     fromText = formatDecimal(fromValue, decimalCount, language);
     toText = formatDecimal(toValue, decimalCount, language);
   }

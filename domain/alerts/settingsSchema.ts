@@ -1,11 +1,9 @@
-import { attempt } from "es-toolkit";
 import { boolean, type Lazy, lazy, object, ref, string } from "yup";
 
-import { formatTimeOfDay } from "@/domain/alerts/quietHours";
 import { ALERT_DIRECTIONS, type AlertSettings } from "@/domain/alerts/rule";
 import { QUANTITIES, type Quantity } from "@/domain/readings/reading";
 import { stationCodeSchema } from "@/domain/stations/station";
-import { createDecimalSchema } from "@/domain/validation";
+import { createDecimalSchema, timeZoneSchema } from "@/domain/validation";
 
 export type ValueRange = { min: number; max: number };
 
@@ -35,12 +33,7 @@ const commonSchema = object({
       otherwise: (schema) =>
         schema.required().notOneOf([ref("quietStart")], "quietEnd must differ from quietStart"),
     }),
-  timeZone: string()
-    .required()
-    .test("time-zone", "timeZone must be an IANA time zone name", (timeZone) => {
-      const [error] = attempt(() => formatTimeOfDay(0, timeZone));
-      return error === null;
-    }),
+  timeZone: timeZoneSchema,
 });
 
 const changeSchema = commonSchema.shape({

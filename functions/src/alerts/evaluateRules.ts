@@ -17,6 +17,7 @@ const DELIVERY_LEASE_MS = 5 * millisecondsInMinute;
 type EvaluationJob = { rule: StoredRule; points: SeriesPoint[] };
 
 async function loadUsers(userIds: string[]): Promise<Map<string, User | undefined>> {
+  // Unlike `Firestore.getAll`, `Transaction.getAll` keeps the type of the documents.
   const snapshots = await getFirestore().runTransaction(
     (transaction) => transaction.getAll(...uniq(userIds).map(getUserRef)),
     { readOnly: true },

@@ -42,7 +42,7 @@ function formatSummary(
 export function buildAlertPayload(
   { event, fromValue, toValue, time }: AlertNotification,
   condition: AlertCondition,
-  station: Station,
+  station: Pick<Station, "code" | "river" | "name">,
   { language, timeZone }: Pick<User, "language" | "timeZone">,
   now: number,
 ): PushPayload {
