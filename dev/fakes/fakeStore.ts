@@ -4,9 +4,13 @@ import path from "node:path";
 
 import type { ReceiptVerifier, Subscription } from "@/functions/services/ServerServices";
 
-type StoreRecord = { receipt: string; subscription: Subscription };
+export const STORE_MODES = ["purchased", "cancelled", "refused", "pending", "unavailable"] as const;
+
+export type StoreRecord = { receipt: string; subscription: Subscription };
 
 export type FakeStore = ReceiptVerifier & {
+  /** The outcome of purchases made through this process. */
+  mode: (typeof STORE_MODES)[number];
   /** Creates, renews or ends the user's one subscription, and returns its receipt. */
   setSubscriptionExpiry(userId: string, expiresAt: number): string;
   findRecord(userId: string): StoreRecord | null;
@@ -27,6 +31,7 @@ export function createFakeStore(stateDirectory: string): FakeStore {
   }
 
   return {
+    mode: "purchased",
     findRecord,
     setSubscriptionExpiry(userId, expiresAt) {
       const receipt = findRecord(userId)?.receipt ?? randomUUID();

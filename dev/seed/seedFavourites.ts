@@ -1,4 +1,9 @@
 import type { DevContext } from "@/dev/backend/DevContext";
 import type { TestUser } from "@/dev/seed/users";
 
-export async function seedFavourites(_context: DevContext, _user: TestUser): Promise<void> {}
+/** The Ain at Pont-d'Ain, the Orb at Bédarieux and the Seine at Alfortville. */
+const STATION_CODES = ["V271201001", "Y251002001", "F490000104"];
+
+export async function seedFavourites(_context: DevContext, user: TestUser): Promise<void> {
+  for (const stationCode of STATION_CODES) await user.call("addFavourite", { stationCode });
+}
