@@ -43,6 +43,6 @@ async function importContacts(): Promise<void> {
 }
 
 importContacts().catch((error: unknown) => {
-  console.error(`${error instanceof Error ? error.message : error}\n\nNothing was imported.`);
+  console.error(`Nothing was imported.\n${error instanceof Error ? error.message : error}`);
   process.exitCode = 1;
 });

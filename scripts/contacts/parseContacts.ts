@@ -44,12 +44,14 @@ function findColumnIndexes(row: string[]): number[] {
 function readRows(text: string): { rowNumber: number; cells: string[] }[] {
   for (const delimiter of DELIMITERS) {
     const { data: rows, errors } = Papa.parse<string[]>(text, { delimiter });
-    const header = rows.find((row) => !findColumnIndexes(row).includes(-1));
+    const header = rows.find((row) => findColumnIndexes(row).some((index) => index >= 0));
     if (!header) continue;
 
     const [error] = errors;
     if (error) throw new Error(`Row ${(error.row ?? 0) + 1}: ${error.message}`);
     const columnIndexes = findColumnIndexes(header);
+    const missingColumn = COLUMNS[columnIndexes.indexOf(-1)];
+    if (missingColumn) throw new Error(`The header has no ${missingColumn} column`);
     return rows
       .map((row, rowIndex) => ({
         rowNumber: rowIndex + 1,
@@ -63,6 +65,7 @@ function readRows(text: string): { rowNumber: number; cells: string[] }[] {
 
 /** Parses a CSV file of contacts, or throws an error that lists every invalid row. */
 export function parseContacts(text: string): DepartmentContact[] {
+  if (text.trim() === "") throw new Error("The file is empty");
   const contacts = new Map<string, DepartmentContact>();
   const problems: string[] = [];
 
