@@ -11,6 +11,7 @@ const APP_LAYERS = [
   "i18n",
   "services",
   "ui",
+  "charts",
   "api",
   "outbox",
   "location",
@@ -39,7 +40,9 @@ const layerZones = APP_LAYERS.slice(0, -1).map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: [".dev", "**/.expo", "**/expo-env.d.ts", "android", "dist", "functions/lib", "ios"] },
+  {
+    ignores: [".dev", "**/.expo", "**/expo-env.d.ts", "android", "**/dist", "functions/lib", "ios"],
+  },
   expoConfig,
   prettierConfig,
   {

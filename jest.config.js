@@ -1,6 +1,8 @@
 const { compilerOptions } = require("./tsconfig.json");
 
-/** Packages that publish only ES modules, which Jest has to transform. */
+process.env.TZ = "Europe/Paris";
+
+/** Prefixes of the packages that publish only ES modules, which Jest has to transform. */
 const ES_MODULE_PACKAGES = [
   "d3-",
   "geolib",
@@ -9,6 +11,14 @@ const ES_MODULE_PACKAGES = [
   "ky",
   "p-",
   "robust-predicates",
+];
+const NATIVE_PACKAGES = [
+  "@?expo",
+  "@?firebase",
+  "@?react-native",
+  "@rnmapbox",
+  "@shopify",
+  "standard-navigation",
 ];
 
 const moduleNameMapper = Object.fromEntries(
@@ -20,22 +30,43 @@ const moduleNameMapper = Object.fromEntries(
 
 const sharedConfig = { clearMocks: true, moduleNameMapper, roots: ["<rootDir>/test"] };
 
-function createNodeProject(displayName, directories) {
+function createNodeProject(displayName, testRegex) {
   return {
     ...sharedConfig,
     displayName,
-    testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts`),
+    testRegex,
     transform: { "\\.m?[jt]s$": "@swc/jest" },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`],
     setupFilesAfterEnv: ["<rootDir>/test/support/seedPropertyTests.ts"],
   };
 }
 
+function createAppProject(displayName, platform, testRegex) {
+  return {
+    ...sharedConfig,
+    displayName,
+    testRegex,
+    preset: `jest-expo/${platform}`,
+    testMatch: null,
+    resolver: "react-native-worklets/jest/resolver",
+    testEnvironment: "<rootDir>/test/support/app/environment.js",
+    transform: { "\\.mjs$": "@swc/jest" },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES].join("|")})`,
+      "/node_modules/@react-native/babel-preset/",
+    ],
+    setupFiles: ["<rootDir>/test/support/app/mockNativeModules.ts"],
+  };
+}
+
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 90_000,
   projects: [
-    createNodeProject("unit", ["domain", "dev", "scripts", "outbox", "catches"]),
-    createNodeProject("server", ["functions", "rules"]),
-    createNodeProject("recorded", ["recorded"]),
+    createNodeProject("unit", "/test/(?!functions/|recorded/|rules/).*\\.test\\.ts$"),
+    createNodeProject("server", "/test/(functions|rules)/.*\\.test\\.ts$"),
+    createNodeProject("recorded", "/test/recorded/.*\\.test\\.ts$"),
+    createAppProject("ios", "ios", "/test/(?!acceptance/).*\\.test\\.tsx$"),
+    createAppProject("android", "android", "/test/(?!acceptance/).*\\.test\\.tsx$"),
+    createAppProject("acceptance", "ios", "/test/acceptance/.*\\.test\\.tsx$"),
   ],
 };

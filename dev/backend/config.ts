@@ -1,9 +1,15 @@
+import { FUNCTIONS_REGION } from "@/domain/api/region";
 import { requireSetting } from "@/domain/settings";
 
 /** The `demo-` prefix keeps the Firebase CLI and SDKs away from real Google services. */
 export const PROJECT_ID = "demo-amont";
 
 export const LOOPBACK_HOST = "127.0.0.1";
+
+export const TEST_PASSWORD = "amont-dev";
+
+/** The bank of the Ain at Pont-d'Ain, around which the sample data lies. */
+export const DEV_POSITION = { lat: 46.04812, lon: 5.33905 };
 
 /** The ports of `npm run dev`. Tests, benchmarks and screenshots take free ports instead. */
 export const DEV_PORTS = {
@@ -31,7 +37,13 @@ export type BackendConfig = {
   hubeauUrl: string;
 };
 
-export function getControlUrl({ host, ports }: BackendConfig): string {
+export type BackendAddress = Pick<BackendConfig, "host" | "ports">;
+
+export function getFunctionsUrl({ host, ports }: BackendAddress): string {
+  return `http://${host}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}`;
+}
+
+export function getControlUrl({ host, ports }: BackendAddress): string {
   return `http://${host}:${ports.control}`;
 }
 

@@ -3,13 +3,12 @@ import { randomUUID } from "node:crypto";
 import { millisecondsInDay } from "date-fns/constants";
 import { getAuth } from "firebase-admin/auth";
 
+import { TEST_PASSWORD } from "@/dev/backend/config";
 import { createDirectClient } from "@/dev/backend/directClient";
 import type { PremiumStatus } from "@/domain/account/account";
 import type { CallFunction } from "@/domain/api/contract";
 import { buildNewUser, getUserRef } from "@/functions/firestore/users";
 import type { ServerServices } from "@/functions/services/ServerServices";
-
-const TEST_PASSWORD = "amont-dev";
 
 export type TestUser = {
   id: string;

@@ -1,0 +1,14 @@
+import { type ChildProcess, spawn, type SpawnOptions } from "node:child_process";
+
+/** Runs the Expo CLI without network access. The child ends with this process. */
+export function spawnExpo(
+  args: string[],
+  { env, ...options }: Omit<SpawnOptions, "env"> & { env?: Record<string, string> },
+): ChildProcess {
+  const child = spawn(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
+    ...options,
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
+  });
+  process.once("exit", () => child.kill());
+  return child;
+}

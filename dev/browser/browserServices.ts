@@ -1,0 +1,11 @@
+import { BrowserDateTimePicker } from "@/dev/browser/BrowserDateTimePicker";
+import { MapLibreView } from "@/dev/browser/map/MapLibreView";
+import { browserPhotoService } from "@/dev/browser/photos/browserPhotoService";
+import type { DeviceServices } from "@/services/AppServices";
+
+export const browserServices: DeviceServices = {
+  dialogs: { requestConfirmation: async ({ title, message }) => confirm(`${title}\n\n${message}`) },
+  photos: browserPhotoService,
+  DateTimePicker: BrowserDateTimePicker,
+  MapView: MapLibreView,
+};

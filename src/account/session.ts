@@ -1,0 +1,44 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { object, string } from "yup";
+
+import { isOtherUserQueryKey } from "@/api/queryKeys";
+import { useServices } from "@/services/AppServices";
+import type { AuthUser } from "@/services/auth/AuthService";
+import { createPersistedStore } from "@/storage/persistedStore";
+import { useStore } from "@/storage/useStore";
+
+const sessionSchema = object({
+  user: object({ id: string().required(), email: string().required() }).nullable().default(null),
+});
+
+/** Who was last signed in, so that the app starts without waiting for Firebase. Holds no token. */
+const sessionStore = createPersistedStore("session", sessionSchema);
+
+export function useSessionUser(): AuthUser | null {
+  return useStore(sessionStore).user;
+}
+
+export function useUserId(): string | null {
+  return useSessionUser()?.id ?? null;
+}
+
+/** Follows the auth service, and removes the cached data of every user but the current one. */
+export function useSessionSync(): void {
+  const { auth } = useServices();
+  const queryClient = useQueryClient();
+  const userId = useUserId();
+
+  useEffect(
+    () =>
+      auth.onUserChange((user) => {
+        sessionStore.user = user;
+      }),
+    [auth],
+  );
+  useEffect(() => {
+    queryClient.removeQueries({
+      predicate: ({ queryKey }) => isOtherUserQueryKey(queryKey, userId),
+    });
+  }, [queryClient, userId]);
+}

@@ -1,0 +1,1 @@
+export { DepartmentPicker as default } from "@/stations/components/DepartmentPicker";

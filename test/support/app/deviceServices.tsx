@@ -1,0 +1,13 @@
+import { View } from "react-native";
+
+import { createFakePhotoService } from "@/test/support/fakePhotoService";
+
+/** Every confirmation is accepted. `fireEvent(picker, "change", date)` picks a date. */
+export function createDeviceServices() {
+  return {
+    dialogs: { requestConfirmation: jest.fn(async (_confirmation) => true) },
+    photos: createFakePhotoService(),
+    DateTimePicker: ({ label, ...props }) => <View accessible aria-label={label} {...props} />,
+    MapView: null,
+  };
+}
