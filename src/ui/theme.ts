@@ -16,6 +16,9 @@ const LIGHT_COLORS = {
   emergency: "#C8281E",
   onEmergency: "#FFFFFF",
   star: "#B87E00",
+  mapBackground: "#E8ECE3",
+  markerOutline: "#FFFFFF",
+  nearbyUser: "#7A4FD0",
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -37,6 +40,9 @@ const DARK_COLORS: Colors = {
   emergency: "#C8281E",
   onEmergency: "#FFFFFF",
   star: "#F5C04A",
+  mapBackground: "#0B1B1D",
+  markerOutline: "#04262B",
+  nearbyUser: "#BFA3FF",
 };
 
 export const TEXT_VARIANTS = {
@@ -60,7 +66,7 @@ export const CONTROL_RADIUS = 16;
 export const MIN_TOUCH_SIZE = 44;
 export const FLOATING_SHADOW = "0 2px 10px rgba(7, 23, 27, 0.22)";
 
-function useIsDark(): boolean {
+export function useIsDark(): boolean {
   return useColorScheme() === "dark";
 }
 

@@ -1,6 +1,6 @@
 import type { BaseLayer, MapViewProps } from "@/services/map/MapViewProps";
 
-export const MIN_ZOOM = 3;
+export const MIN_ZOOM = 2;
 /** IGN's last level, 19, in 256 px tiles. */
 export const MAX_ZOOM = 18;
 

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { FakeMapView } from "@/test/support/app/fakeMapView";
 import { createFakePhotoService } from "@/test/support/fakePhotoService";
 
 /** Every confirmation is accepted. `fireEvent(picker, "change", date)` picks a date. */
@@ -8,6 +9,6 @@ export function createDeviceServices() {
     dialogs: { requestConfirmation: jest.fn(async (_confirmation) => true) },
     photos: createFakePhotoService(),
     DateTimePicker: ({ label, ...props }) => <View accessible aria-label={label} {...props} />,
-    MapView: null,
+    MapView: FakeMapView,
   };
 }
