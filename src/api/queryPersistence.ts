@@ -1,9 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { Query, QueryClient } from "@tanstack/react-query";
+import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
 import { orderBy } from "es-toolkit";
 import { array, mixed, number, object } from "yup";
 
 import { getBaseQueryKey } from "@/api/queryKeys";
+import { removeChunkedText, writeChunkedText } from "@/storage/chunkedText";
 import { readStoredValue, warnStorageFailure } from "@/storage/storedValue";
 
 declare module "@tanstack/react-query" {
@@ -23,7 +24,7 @@ const storedQuerySchema = object({
 
 function saveQuery({ queryHash, queryKey, state }: Query): Promise<void> {
   const storedQuery = { queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
-  return AsyncStorage.setItem(KEY_PREFIX + queryHash, JSON.stringify(storedQuery));
+  return writeChunkedText(KEY_PREFIX + queryHash, JSON.stringify(storedQuery));
 }
 
 function evictOldestQueries(queryClient: QueryClient, { queryKey }: Query): void {
@@ -43,7 +44,7 @@ export function persistQueries(queryClient: QueryClient): () => void {
   return queryClient.getQueryCache().subscribe((event) => {
     const { query } = event;
     if (event.type === "removed") {
-      AsyncStorage.removeItem(KEY_PREFIX + query.queryHash).catch(warnStorageFailure);
+      removeChunkedText(KEY_PREFIX + query.queryHash).catch(warnStorageFailure);
     } else if (event.type === "updated" && event.action.type === "success") {
       evictOldestQueries(queryClient, query);
       if (query.meta?.isPersisted) saveQuery(query).catch(warnStorageFailure);
@@ -59,4 +60,18 @@ export async function restoreQueries(queryClient: QueryClient): Promise<void> {
   for (const { queryKey, data, updatedAt } of storedQueries.filter((query) => query !== null)) {
     queryClient.setQueryData(queryKey, data, { updatedAt });
   }
+}
+
+/** Applies a write that the server has confirmed. Resolves once the result would survive a restart. */
+export async function updatePersistedQuery<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  updateData: (data: Data | undefined) => Data,
+): Promise<void> {
+  // A response that was requested before the write would undo it.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, updateData);
+  const query = queryClient.getQueryCache().find({ queryKey });
+  if (query) await saveQuery(query).catch(warnStorageFailure);
+  void queryClient.invalidateQueries({ queryKey });
 }

@@ -2,7 +2,9 @@ import { Stack } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 
-import { useSessionSync } from "@/account/session";
+import { useSessionSync, useUserId } from "@/account/session";
+import { useOutboxRunner } from "@/outbox/hooks/useOutboxRunner";
+import { RECORD_KINDS } from "@/recordKinds";
 import { ToastHost } from "@/ui/feedback/Toast";
 import { CloseButton } from "@/ui/layout/CloseButton";
 import { NavigationTheme } from "@/ui/layout/NavigationTheme";
@@ -30,6 +32,7 @@ export default function RootLayout(): ReactNode {
   const colors = useColors();
 
   useSessionSync();
+  useOutboxRunner(RECORD_KINDS, useUserId());
   useEffect(() => hideSplashScreen(), []);
 
   return (

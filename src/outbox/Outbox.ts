@@ -47,6 +47,11 @@ export class Outbox {
     });
   }
 
+  /** Drops the entries from memory, so that a send still in flight no longer changes the storage. */
+  unloadEntries(): void {
+    this.state.entries = [];
+  }
+
   /** Replaces the record's entry with `write`. Rejects, changing nothing, if it cannot be stored. */
   enqueueWrite(write: Write): Promise<void> {
     return runExclusive(this.storageMutex, async () => {

@@ -1,5 +1,6 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Schema } from "yup";
+
+import { readChunkedText } from "@/storage/chunkedText";
 
 /** For caches and preferences, which the app can run without. */
 export function warnStorageFailure(error: unknown): void {
@@ -12,7 +13,7 @@ export async function readStoredValue<Value>(
   schema: Schema<Value>,
 ): Promise<Value | null> {
   try {
-    const json = await AsyncStorage.getItem(key);
+    const json = await readChunkedText(key);
     return json === null ? null : schema.validateSync(JSON.parse(json));
   } catch (error) {
     warnStorageFailure(error);

@@ -1,0 +1,35 @@
+import { focusManager, useQueryClient } from "@tanstack/react-query";
+import { useEffect, useSyncExternalStore } from "react";
+
+import { drainOutbox } from "@/outbox/drainOutbox";
+import { isEntryRefused } from "@/outbox/entry";
+import { openOutbox, outboxStore } from "@/outbox/outboxStore";
+import type { RecordKind } from "@/outbox/RecordKind";
+import { useServices } from "@/services/AppServices";
+import { useStore } from "@/storage/useStore";
+import { useIsOnline } from "@/ui/hooks/useIsOnline";
+
+/** Opens the outbox of `userId`, and sends it while the app is online and in the foreground. */
+export function useOutboxRunner(kinds: RecordKind[], userId: string | null): void {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+  const canSend = useIsOnline() && isInForeground;
+  // Changes with a new write or a retry, which reset the backoff, but not with a failed attempt.
+  const pendingTimes = useStore(outboxStore)
+    .state.entries.flatMap((entry) => (isEntryRefused(entry) ? [] : entry.queuedAt))
+    .join();
+
+  useEffect(() => {
+    if (userId !== null) return openOutbox(kinds, { queryClient, services, userId });
+  }, [kinds, queryClient, services, userId]);
+
+  useEffect(() => {
+    if (!canSend || !outboxStore.outbox) return;
+    const controller = new AbortController();
+    void drainOutbox(outboxStore.outbox, controller.signal);
+    return () => controller.abort();
+  }, [canSend, pendingTimes, userId]);
+}
