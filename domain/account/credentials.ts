@@ -19,6 +19,14 @@ const emailSchema = string()
   // `email()` accepts a host without a top-level domain, such as "name@orange".
   .matches(/\.[a-z\d-]{2,}$/);
 
+export const signInCodeSchema = string()
+  .transform((value: unknown) => (typeof value === "string" ? value.replace(/\s/g, "") : value))
+  .required()
+  .length(SIGN_IN_CODE_LENGTH)
+  .matches(/^\d+$/);
+
+export const newPasswordSchema = string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+
 export const codeRequestSchema = object({
   email: emailSchema,
   language: string().required().oneOf(LANGUAGES),
@@ -26,13 +34,9 @@ export const codeRequestSchema = object({
 
 export const codeSignInSchema = object({
   email: emailSchema,
-  code: string()
-    .transform((value: unknown) => (typeof value === "string" ? value.replace(/\s/g, "") : value))
-    .required()
-    .length(SIGN_IN_CODE_LENGTH)
-    .matches(/^\d+$/),
+  code: signInCodeSchema,
   /** Null keeps the account's password. */
-  newPassword: string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH).nullable().default(null),
+  newPassword: newPasswordSchema.nullable().default(null),
 }).required();
 
 export const passwordSignInSchema = object({

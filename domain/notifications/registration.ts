@@ -1,8 +1,8 @@
-import { attempt } from "es-toolkit";
 import { type InferType, object, string } from "yup";
 
 import { LANGUAGES } from "@/domain/language";
 import { PUSH_PLATFORMS } from "@/domain/notifications/push";
+import { timeZoneSchema } from "@/domain/validation";
 
 /** Firestore compares only the first 1,500 bytes of a value. Real tokens are under 200. */
 const MAX_TOKEN_LENGTH = 1_024;
@@ -12,21 +12,13 @@ const tokenValueSchema = string()
   .max(MAX_TOKEN_LENGTH)
   .matches(/^[!-~]+$/);
 
-function isTimeZone(timeZone: string): boolean {
-  const [error] = attempt(() => new Intl.DateTimeFormat("en", { timeZone }));
-  return error === null;
-}
-
 export const pushRegistrationSchema = object({
   token: object({
     value: tokenValueSchema,
     platform: string().required().oneOf(PUSH_PLATFORMS),
   }).required(),
   language: string().required().oneOf(LANGUAGES),
-  timeZone: string()
-    .required()
-    .max(64)
-    .test("time-zone", "timeZone must be an IANA time zone", isTimeZone),
+  timeZone: timeZoneSchema,
 }).required();
 
 export const pushUnregistrationSchema = object({

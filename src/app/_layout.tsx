@@ -2,7 +2,9 @@ import { Stack } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 
+import { useSessionVerification } from "@/account/hooks/useSessionVerification";
 import { useSessionSync, useUserId } from "@/account/session";
+import { usePushRegistration } from "@/notifications/usePushRegistration";
 import { useOutboxRunner } from "@/outbox/hooks/useOutboxRunner";
 import { RECORD_KINDS } from "@/recordKinds";
 import { ToastHost } from "@/ui/feedback/Toast";
@@ -32,6 +34,8 @@ export default function RootLayout(): ReactNode {
   const colors = useColors();
 
   useSessionSync();
+  useSessionVerification();
+  usePushRegistration();
   useOutboxRunner(RECORD_KINDS, useUserId());
   useEffect(() => hideSplashScreen(), []);
 
@@ -50,6 +54,8 @@ export default function RootLayout(): ReactNode {
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
         <Stack.Screen name="departments" options={MODAL_OPTIONS} />
         <Stack.Screen name="sign-in" options={MODAL_OPTIONS} />
+        <Stack.Screen name="legal/privacy" options={MODAL_OPTIONS} />
+        <Stack.Screen name="legal/terms" options={MODAL_OPTIONS} />
         <Stack.Screen name="paywall" options={{ presentation: "modal", headerShown: false }} />
         <Stack.Screen name="sos" options={{ ...SHEET_OPTIONS, sheetAllowedDetents: [0.8, 1] }} />
         <Stack.Screen

@@ -1,5 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
+import { SignInScreen } from "@/account/components/SignInScreen";
+
 export default function SignInRoute(): ReactNode {
-  return null;
+  const { shouldReturn } = useLocalSearchParams();
+  return <SignInScreen shouldReturn={shouldReturn === "true"} />;
 }

@@ -1,3 +1,83 @@
-export const en = {};
+export const en = {
+  title: "Welcome to Amont",
+  message: "Keep your rivers, alerts and catches with you.",
+  method: "Sign-in method",
+  consent:
+    "By continuing, you accept the <terms>terms of use</terms> and the <privacy>privacy policy</privacy>.",
+  email: {
+    label: "E-mail address",
+    hint: "New here? The code also creates your account.",
+    error: "Enter a complete e-mail address.",
+    edit: "Change the address",
+  },
+  code: {
+    option: "E-mailed code",
+    request: "Send me a code",
+    title: "Check your e-mail",
+    message: "We sent a code to",
+    label: "6-digit code",
+    hint: "Valid for {{minutes}} minutes. Check your spam too.",
+    error: "Enter the 6 digits from the e-mail.",
+    resend: "Send a new code",
+    resent: "New code sent. Only the latest one works.",
+  },
+  password: {
+    option: "Password",
+    label: "Your password",
+    error: "Enter your password.",
+    show: "Show the password",
+    hide: "Hide the password",
+  },
+  newPassword: {
+    open: "Set or reset your password",
+    title: "Choose a password",
+    message: "First, we e-mail you a code to check that it's you.",
+    cancel: "Back to sign-in",
+    label: "New password",
+    hint: "At least {{min}} characters.",
+    error: "Use {{min}} to {{max}} characters.",
+    save: "Save the password",
+  },
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+  title: "Bienvenue sur Amont",
+  message: "Retrouvez vos rivières, vos alertes et vos prises.",
+  method: "Mode de connexion",
+  consent:
+    "En continuant, vous acceptez les <terms>conditions d'utilisation</terms> et la <privacy>politique de confidentialité</privacy>.",
+  email: {
+    label: "Adresse e-mail",
+    hint: "Première visite\u00a0? Le code crée aussi votre compte.",
+    error: "Saisissez une adresse e-mail complète.",
+    edit: "Modifier l'adresse",
+  },
+  code: {
+    option: "Code par e-mail",
+    request: "Recevoir un code",
+    title: "Ouvrez vos e-mails",
+    message: "Nous avons envoyé un code à",
+    label: "Code à 6 chiffres",
+    hint: "Valable {{minutes}}\u00a0minutes. Pensez aux courriers indésirables.",
+    error: "Saisissez les 6 chiffres reçus par e-mail.",
+    resend: "Renvoyer un code",
+    resent: "Nouveau code envoyé. Seul le dernier est valable.",
+  },
+  password: {
+    option: "Mot de passe",
+    label: "Votre mot de passe",
+    error: "Saisissez votre mot de passe.",
+    show: "Afficher le mot de passe",
+    hide: "Masquer le mot de passe",
+  },
+  newPassword: {
+    open: "Mot de passe oublié ou à créer",
+    title: "Votre mot de passe",
+    message: "Nous vous envoyons d'abord un code pour vérifier que c'est bien vous.",
+    cancel: "Revenir à la connexion",
+    label: "Nouveau mot de passe",
+    hint: "Au moins {{min}} caractères.",
+    error: "Utilisez de {{min}} à {{max}} caractères.",
+    save: "Enregistrer le mot de passe",
+  },
+};

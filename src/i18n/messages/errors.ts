@@ -4,7 +4,7 @@ export const en: Record<ApiErrorReason, string> = {
   "alert-ended": "This alert has ended.",
   "favourite-limit": "A free account keeps up to 3 favourites.",
   internal: "Something went wrong on our side. Try again in a moment.",
-  "invalid-code": "This code is wrong or has expired.",
+  "invalid-code": "This code is wrong or no longer valid. Check it, or ask for a new one.",
   "invalid-credentials": "The e-mail address or the password is wrong.",
   "invalid-input": "Some of these details were refused. Check them and try again.",
   "invalid-photo": "This photo couldn't be used. Take another one.",
@@ -25,7 +25,8 @@ export const fr: typeof en = {
   "alert-ended": "Cette alerte est terminée.",
   "favourite-limit": "Un compte gratuit est limité à 3 favoris.",
   internal: "Une erreur est survenue de notre côté. Réessayez dans un instant.",
-  "invalid-code": "Ce code est incorrect ou a expiré.",
+  "invalid-code":
+    "Ce code est incorrect ou n'est plus valable. Vérifiez-le ou demandez-en un autre.",
   "invalid-credentials": "L'adresse e-mail ou le mot de passe est incorrect.",
   "invalid-input": "Certaines informations ont été refusées. Vérifiez-les et réessayez.",
   "invalid-photo": "Cette photo est inutilisable. Prenez-en une autre.",

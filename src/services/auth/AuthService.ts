@@ -6,5 +6,7 @@ export type AuthService = {
   onUserChange(listener: (user: AuthUser | null) => void): () => void;
   signInWithToken(customToken: string): Promise<void>;
   signInWithPassword(email: string, password: string): Promise<void>;
+  /** Signs out if Firebase confirms that the session is revoked. Never rejects. */
+  verifySession(): Promise<void>;
   signOut(): Promise<void>;
 };

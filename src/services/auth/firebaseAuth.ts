@@ -1,3 +1,4 @@
+import { attemptAsync } from "es-toolkit";
 import { FirebaseError } from "firebase/app";
 import {
   type Auth,
@@ -37,7 +38,15 @@ export function createFirebaseAuth(auth: Auth): AuthService {
       await signInWithCustomToken(auth, customToken).catch(throwApiError);
     },
     async signInWithPassword(email, password) {
-      await signInWithEmailAndPassword(auth, email, password).catch(throwApiError);
+      const { user } = await signInWithEmailAndPassword(auth, email, password).catch(throwApiError);
+      if (user.emailVerified) return;
+      // Registered through Firebase's public API, so the functions would refuse the session.
+      await signOut(auth);
+      throw new ApiError("invalid-credentials", "The address of the Auth user is not verified");
+    },
+    async verifySession() {
+      // The SDK signs out when the refresh is refused, and keeps the session on a network failure.
+      await attemptAsync(async () => auth.currentUser?.getIdToken(true));
     },
     signOut: () => signOut(auth),
   };

@@ -14,6 +14,8 @@ type Props = Omit<TextInputProps, "value" | "onChangeText" | "onFocus" | "onBlur
   errorMessage: string;
   hint?: string;
   unit?: string;
+  /** A control at the end of the input. */
+  accessory?: ReactNode;
   ref?: Ref<TextInput>;
 };
 
@@ -23,6 +25,7 @@ export function TextField({
   errorMessage,
   hint,
   unit,
+  accessory,
   style,
   ...props
 }: Props): ReactNode {
@@ -60,6 +63,7 @@ export function TextField({
           {...props}
         />
         {unit !== undefined && <Text color="textMuted">{unit}</Text>}
+        {accessory}
       </View>
       {footnote !== undefined && (
         <Text variant="secondary" color={error ? "error" : "textMuted"} style={styles.inset}>

@@ -21,6 +21,7 @@ export function createFakeAuth(initialUser: AuthUser | null) {
     },
     signInWithToken: jest.fn(() => setUser(AUTH_USER)),
     signInWithPassword: jest.fn(() => setUser(AUTH_USER)),
+    verifySession: jest.fn(async () => undefined),
     signOut: jest.fn(() => setUser(null)),
   };
 }

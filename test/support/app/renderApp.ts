@@ -27,6 +27,8 @@ const DEFAULT_HANDLERS: Handlers = {
   getLatestReadings: buildLatestReadings,
   getStationHistory: ({ range }) => buildHistory(range),
   getStations: () => [AIN, SAONE, SEINE],
+  registerPushToken: () => null,
+  unregisterPushToken: () => null,
 };
 
 /** Renders the whole app against a stub backend. A test can replace entries of `handlers` later. */
