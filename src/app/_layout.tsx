@@ -6,6 +6,7 @@ import { useSessionVerification } from "@/account/hooks/useSessionVerification";
 import { useSessionSync, useUserId } from "@/account/session";
 import { usePushRegistration } from "@/notifications/usePushRegistration";
 import { useOutboxRunner } from "@/outbox/hooks/useOutboxRunner";
+import { useCaptureRecovery } from "@/photos/captureRecovery";
 import { RECORD_KINDS } from "@/recordKinds";
 import { ToastHost } from "@/ui/feedback/Toast";
 import { CloseButton } from "@/ui/layout/CloseButton";
@@ -38,6 +39,7 @@ export default function RootLayout(): ReactNode {
   usePushRegistration();
   useOutboxRunner(RECORD_KINDS, useUserId());
   useEffect(() => hideSplashScreen(), []);
+  useCaptureRecovery();
 
   return (
     <NavigationTheme>

@@ -1,0 +1,68 @@
+import { attemptAsync, compact } from "es-toolkit";
+import type { Href } from "expo-router";
+import { useEffect, useState } from "react";
+
+import { useUserId } from "@/account/session";
+import {
+  type RecoveredCapture,
+  setOpenCapture,
+  useRecoveredCapture,
+} from "@/photos/captureRecovery";
+import { useServices } from "@/services/AppServices";
+
+export type PhotoPickerStatus = "idle" | "busy" | "cameraDenied" | "failed";
+
+/** `formValues` are stored as JSON during a capture and come back in `recoveredCapture`. */
+export type PhotoPicker = {
+  status: PhotoPickerStatus;
+  recoveredCapture: RecoveredCapture | null;
+  /** Returns one photo ID, or none after a cancellation or a failure. */
+  takePhoto(formValues: object): Promise<string[]>;
+  pickPhotos(formValues: object, maxCount: number): Promise<string[]>;
+  /** Leaves `photoIds` to the outbox. The form's other new photos are deleted when it closes. */
+  keepPhotos(photoIds: string[]): void;
+};
+
+/** Gives the form at `formHref` the camera and the photo library. */
+export function usePhotoPicker(formHref: Href): PhotoPicker {
+  const { photos } = useServices();
+  const userId = useUserId();
+  const recoveredCapture = useRecoveredCapture();
+  const [status, setStatus] = useState<PhotoPickerStatus>("idle");
+  const [unsavedPhotoIds] = useState(() => new Set(recoveredCapture?.photoIds));
+
+  useEffect(
+    () => () => unsavedPhotoIds.forEach((photoId) => photos.deletePhoto(photoId)),
+    [photos, unsavedPhotoIds],
+  );
+
+  /** `acquirePhotos` returns null if the camera permission is denied. */
+  async function runCapture(
+    formValues: object,
+    acquirePhotos: () => Promise<string[] | null>,
+  ): Promise<string[]> {
+    setStatus("busy");
+    setOpenCapture({ userId, formHref, formValues, startedAt: Date.now() });
+    const [error, photoIds] = await attemptAsync(acquirePhotos);
+    setOpenCapture(null);
+    if (photoIds === null) {
+      setStatus(error ? "failed" : "cameraDenied");
+      return [];
+    }
+    setStatus("idle");
+    photoIds.forEach((photoId) => unsavedPhotoIds.add(photoId));
+    return photoIds;
+  }
+
+  async function openCamera(): Promise<string[] | null> {
+    return (await photos.requestCameraPermission()) ? compact([await photos.takePhoto()]) : null;
+  }
+
+  return {
+    status,
+    recoveredCapture,
+    takePhoto: (formValues) => runCapture(formValues, openCamera),
+    pickPhotos: (formValues, maxCount) => runCapture(formValues, () => photos.pickPhotos(maxCount)),
+    keepPhotos: (photoIds) => photoIds.forEach((photoId) => unsavedPhotoIds.delete(photoId)),
+  };
+}
