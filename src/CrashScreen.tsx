@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { EmergencyCallButton } from "@/sos/components/EmergencyCallButton";
 import { EmptyState } from "@/ui/feedback/EmptyState";
 import { CARD_GAP, defineThemedStyles, SCREEN_PADDING } from "@/ui/theme";
 
@@ -16,6 +17,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
         message={t("crash.message")}
         action={{ label: t("actions.retry"), onPress: retry }}
       />
+      <EmergencyCallButton />
     </SafeAreaView>
   );
 }

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { range } from "es-toolkit";
 import { number } from "yup";
 
+import { DEV_POSITION } from "@/dev/backend/config";
 import type { DevCommand } from "@/dev/backend/DevContext";
 import { createDirectClient } from "@/dev/backend/directClient";
 import { createVisibleUser, offsetPosition } from "@/dev/seed/nearbyUsers";
@@ -12,9 +13,8 @@ import { type DistressAlert, getDistressCollection } from "@/functions/sos/distr
 
 const countSchema = number().label("count").integer().min(1).max(20).default(2);
 
-/** The default is the position that the browser preview reports. */
-function parseCentre([lat = "46.04812", lon = "5.33905"]: string[]): Position {
-  return positionSchema.validateSync({ lat, lon });
+function parseCentre([lat, lon]: string[]): Position {
+  return lat === undefined ? DEV_POSITION : positionSchema.validateSync({ lat, lon });
 }
 
 /** Returns the alert `alertId`, or the newest alert if `alertId` is undefined. */
@@ -49,7 +49,7 @@ export const sosCommands: DevCommand[] = [
       return sender.call("sendDistressAlert", {
         id: randomUUID(),
         position: { ...position, accuracyMetres: 12 },
-        message: "Bloqué sur un banc de graviers, l’eau monte.",
+        message: "Bloqué sur un banc de graviers, l'eau monte.",
       });
     },
   },

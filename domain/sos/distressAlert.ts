@@ -7,6 +7,9 @@ import { recordIdSchema } from "@/domain/validation";
 export const DISTRESS_LIFETIME_MS = 2 * millisecondsInHour;
 export const MAX_DISTRESS_MESSAGE_LENGTH = 140;
 
+/** Beyond this accuracy, a position no longer tells which bank or reach of a river is meant. */
+const MAX_PRECISE_ACCURACY_METRES = 200;
+
 export type DistressState = "active" | "resolved" | "expired";
 
 /** `accuracyMetres` is null if the phone did not report one. */
@@ -41,6 +44,11 @@ export type DistressAlertDetail = DistressSummary & {
   hasAcknowledged: boolean;
 };
 
+export type ActiveDistressAlert = DistressAlertDetail & {
+  state: "active";
+  position: DistressPosition;
+};
+
 export const distressIdSchema = object({ id: recordIdSchema });
 
 export const distressMessageSchema = object({
@@ -60,4 +68,15 @@ export function getDistressState(
   now: number,
 ): DistressState {
   return alert.state === "active" && now >= alert.expiresAt ? "expired" : alert.state;
+}
+
+export function isAlertActive(
+  alert: DistressAlertDetail,
+  now: number,
+): alert is ActiveDistressAlert {
+  return getDistressState(alert, now) === "active" && alert.position !== null;
+}
+
+export function isPositionApproximate({ accuracyMetres }: DistressPosition): boolean {
+  return accuracyMetres !== null && accuracyMetres > MAX_PRECISE_ACCURACY_METRES;
 }

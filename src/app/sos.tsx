@@ -1,5 +1,1 @@
-import type { ReactNode } from "react";
-
-export default function SosRoute(): ReactNode {
-  return null;
-}
+export { SosSheet as default } from "@/sos/components/SosSheet";

@@ -4,6 +4,7 @@ import * as account from "@/i18n/messages/account";
 import * as alerts from "@/i18n/messages/alerts";
 import * as catches from "@/i18n/messages/catches";
 import * as common from "@/i18n/messages/common";
+import * as distress from "@/i18n/messages/distress";
 import * as errors from "@/i18n/messages/errors";
 import * as exitPoints from "@/i18n/messages/exitPoints";
 import * as favourites from "@/i18n/messages/favourites";
@@ -12,6 +13,7 @@ import * as map from "@/i18n/messages/map";
 import * as outbox from "@/i18n/messages/outbox";
 import * as photos from "@/i18n/messages/photos";
 import * as premium from "@/i18n/messages/premium";
+import * as presence from "@/i18n/messages/presence";
 import * as reports from "@/i18n/messages/reports";
 import * as settings from "@/i18n/messages/settings";
 import * as sos from "@/i18n/messages/sos";
@@ -23,6 +25,7 @@ const NAMESPACES = {
   alerts,
   catches,
   common,
+  distress,
   errors,
   exitPoints,
   favourites,
@@ -31,6 +34,7 @@ const NAMESPACES = {
   outbox,
   photos,
   premium,
+  presence,
   reports,
   settings,
   sos,

@@ -39,7 +39,7 @@ export function pushDistressAlert(
 ): Promise<string[]> {
   return pushToUsers(push, alert, userIds, {
     fr: {
-      title: `SOS : ${alert.senderPseudonym} a besoin d’aide`,
+      title: `SOS\u00a0: ${alert.senderPseudonym} a besoin d'aide`,
       body: alert.message ?? "À moins de 5 km de vous. Touchez pour voir sa position.",
     },
     en: {
@@ -51,7 +51,7 @@ export function pushDistressAlert(
 
 export async function pushCancellation(push: Push, alert: DistressAlert): Promise<void> {
   await pushToUsers(push, alert, alert.recipientIds, {
-    fr: { title: "Alerte annulée", body: `${alert.senderPseudonym} a annulé sa demande d’aide.` },
+    fr: { title: "Alerte annulée", body: `${alert.senderPseudonym} a annulé sa demande d'aide.` },
     en: {
       title: "Alert cancelled",
       body: `${alert.senderPseudonym} has cancelled their request for help.`,

@@ -1,3 +1,160 @@
-export const en = {};
+export const en = {
+  button: {
+    label: "SOS",
+    sending: "Sending…",
+    notSent: "Not sent",
+    notified_one: "Alert: {{count}} notified",
+    notified_other: "Alert: {{count}} notified",
+  },
+  title: "Emergency",
+  call: "Call 112",
+  dialManually: "Dial 112 from your phone",
+  disclaimer: "Nearby users are not rescuers. If a life is at risk, call 112 first.",
+  position: {
+    title: "Your position, to read aloud",
+    locating: "Finding your position…",
+    notFound: "Position not found. Tell 112 the river and the nearest bridge or village.",
+    permission: "Allow location to read your position to 112 and to alert nearby users.",
+    accuracy: "Within {{distance}}",
+    approximate: "This position is approximate. Check that precise location is on.",
+    share: "Share my position",
+    shareText: "My GPS position: {{coordinates}}",
+    shareFailed: "Your position couldn't be shared.",
+  },
+  form: {
+    open: "Alert nearby users",
+    summary: "Sends your position to Amont users within 5\u00a0km",
+    premiumOnly: "Needs Premium. Calling 112 is free for everyone.",
+    needsLocation: "Needs your location",
+    title: "Alert users within 5\u00a0km?",
+    explanation: "They will see your pseudonym and position. This does not call 112.",
+    message: "Message (optional)",
+    placeholder: "What is happening?",
+    tooLong: "Use {{maxLength}} characters at most",
+    send: "Send alert",
+  },
+  status: {
+    locating: { title: "Finding your position…", message: "Nobody has been alerted yet." },
+    sending: { title: "Sending the alert…", message: "Not confirmed yet. Keep Amont open." },
+    notSent: { title: "Alert not sent", message: "Try again, or call 112." },
+    nobodyNearby: {
+      title: "Nobody was alerted",
+      message: "No Amont user was found within 5\u00a0km. Call 112.",
+    },
+    notNotified: {
+      title: "Nobody could be notified",
+      message: "There are users nearby, but the notification did not go out. Call 112.",
+    },
+  },
+  failure: {
+    noPosition: "Your phone couldn't find your position.",
+    unconfirmed: "Amont could not confirm the sending.",
+    premiumRequired: "Alerting nearby users needs Premium.",
+    rateLimited: "You have sent too many alerts.",
+  },
+  discard: "Don't send",
+  sent: {
+    title: "Alert sent at {{time}}",
+    endsAt: "ends {{time}}",
+    notified_one: "user notified",
+    notified_other: "users notified",
+    coming_one: "is coming",
+    coming_other: "are coming",
+    noAnswer: "Nobody has answered yet.",
+  },
+  outdated: "Can't refresh. Last updated at {{time}}.",
+  cancel: {
+    action: "Cancel alert",
+    title: "Cancel your alert?",
+    message: "Nearby users will no longer see your position.",
+    keep: "Keep alert",
+    failed: "The cancellation was not confirmed. Try again.",
+  },
+  ended: {
+    resolved: "You cancelled your alert of {{time}}.",
+    expired: "Your alert of {{time}} has expired. If you still need help, call 112.",
+  },
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+  button: {
+    label: "SOS",
+    sending: "Envoi…",
+    notSent: "Non envoyée",
+    notified_one: "Alerte\u00a0: {{count}} notifié",
+    notified_other: "Alerte\u00a0: {{count}} notifiés",
+  },
+  title: "Urgence",
+  call: "Appeler le 112",
+  dialManually: "Composez le 112 sur votre téléphone",
+  disclaimer:
+    "Les utilisateurs proches ne sont pas des secouristes. Si une vie est en danger, appelez d'abord le 112.",
+  position: {
+    title: "Votre position, à dicter",
+    locating: "Recherche de votre position…",
+    notFound:
+      "Position introuvable. Indiquez au 112 la rivière et le pont ou le village le plus proche.",
+    permission:
+      "Autorisez la localisation pour dicter votre position au 112 et alerter les utilisateurs proches.",
+    accuracy: "À {{distance}} près",
+    approximate: "Cette position est approximative. Vérifiez que la position exacte est activée.",
+    share: "Partager ma position",
+    shareText: "Ma position GPS\u00a0: {{coordinates}}",
+    shareFailed: "Votre position n'a pas pu être partagée.",
+  },
+  form: {
+    open: "Alerter autour de moi",
+    summary: "Envoie votre position aux utilisateurs à moins de 5\u00a0km",
+    premiumOnly: "Réservé à Premium. Le 112 est gratuit pour tous.",
+    needsLocation: "Nécessite votre position",
+    title: "Alerter à 5\u00a0km à la ronde\u00a0?",
+    explanation: "Votre pseudo et votre position seront transmis. Cela n'appelle pas le 112.",
+    message: "Message (facultatif)",
+    placeholder: "Que se passe-t-il\u00a0?",
+    tooLong: "{{maxLength}} caractères au maximum",
+    send: "Envoyer l'alerte",
+  },
+  status: {
+    locating: { title: "Recherche de votre position…", message: "Personne n'est encore alerté." },
+    sending: { title: "Envoi de l'alerte…", message: "Pas encore confirmé. Gardez Amont ouvert." },
+    notSent: { title: "Alerte non envoyée", message: "Réessayez ou appelez le\u00a0112." },
+    nobodyNearby: {
+      title: "Personne n'a été alerté",
+      message: "Aucun utilisateur trouvé à moins de 5\u00a0km. Appelez le\u00a0112.",
+    },
+    notNotified: {
+      title: "Personne n'a pu être notifié",
+      message:
+        "Des utilisateurs sont proches, mais la notification n'est pas partie. Appelez le\u00a0112.",
+    },
+  },
+  failure: {
+    noPosition: "Votre téléphone n'a pas trouvé votre position.",
+    unconfirmed: "Amont n'a pas pu confirmer l'envoi.",
+    premiumRequired: "Cette alerte est réservée à Premium.",
+    rateLimited: "Vous avez envoyé trop d'alertes.",
+  },
+  discard: "Ne pas envoyer",
+  sent: {
+    title: "Alerte envoyée à {{time}}",
+    endsAt: "jusqu'à {{time}}",
+    notified_one: "personne notifiée",
+    notified_other: "personnes notifiées",
+    coming_one: "est en route",
+    coming_other: "sont en route",
+    noAnswer: "Personne n'a encore répondu.",
+  },
+  outdated: "Actualisation impossible. Dernière mise à jour à {{time}}.",
+  cancel: {
+    action: "Annuler l'alerte",
+    title: "Annuler votre alerte\u00a0?",
+    message: "Les utilisateurs proches ne verront plus votre position.",
+    keep: "Maintenir l'alerte",
+    failed: "L'annulation n'a pas été confirmée. Réessayez.",
+  },
+  ended: {
+    resolved: "Vous avez annulé votre alerte de {{time}}.",
+    expired:
+      "Votre alerte de {{time}} a expiré. S'il vous faut encore de l'aide, appelez le\u00a0112.",
+  },
+};

@@ -71,7 +71,7 @@ describe("pushes", () => {
     await sender.call("sendDistressAlert", buildDistressRequest());
 
     expect(server.services.push.listPushes(recipient.pushToken)[0].title).toContain(
-      "besoin d’aide",
+      "besoin d'aide",
     );
   });
 

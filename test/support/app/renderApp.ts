@@ -25,6 +25,9 @@ type Options = DeviceOptions & {
 /** The answers of a server with three stations and no user data. */
 const DEFAULT_HANDLERS: Handlers = {
   getLatestReadings: buildLatestReadings,
+  getSentDistressAlert: () => null,
+  listNearbyUsers: () => [],
+  listReceivedDistressAlerts: () => [],
   getStationHistory: ({ range }) => buildHistory(range),
   getStations: () => [AIN, SAONE, SEINE],
   registerPushToken: () => null,
