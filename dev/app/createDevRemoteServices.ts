@@ -1,12 +1,17 @@
 import { initializeApp } from "firebase/app";
 import { connectAuthEmulator, initializeAuth, type Persistence } from "firebase/auth";
 
-import { type BackendAddress, getFunctionsUrl, PROJECT_ID } from "@/dev/backend/config";
+import {
+  type BackendAddress,
+  getControlUrl,
+  getFunctionsUrl,
+  PROJECT_ID,
+} from "@/dev/backend/config";
+import { createFakeBilling } from "@/dev/fakes/fakeBilling";
 import { createFakePhonePush, type FakePhonePush } from "@/dev/fakes/fakePhonePush";
 import type { RemoteServices } from "@/services/AppServices";
 import { createFirebaseAuth } from "@/services/auth/firebaseAuth";
 import { createFirebaseBackend } from "@/services/backend/firebaseBackend";
-import { vendorBilling } from "@/services/billing/vendorBilling";
 
 /** Connects to the emulators and the fakes. `deviceId` is also the device's push token. */
 export function createDevRemoteServices(
@@ -22,7 +27,7 @@ export function createDevRemoteServices(
   return {
     auth: createFirebaseAuth(auth),
     backend: createFirebaseBackend(app, getFunctionsUrl(address)),
-    billing: vendorBilling,
+    billing: createFakeBilling(getControlUrl(address)),
     push: createFakePhonePush(deviceId),
   };
 }

@@ -7,6 +7,7 @@ import { useSessionSync, useUserId } from "@/account/session";
 import { usePushRegistration } from "@/notifications/usePushRegistration";
 import { useOutboxRunner } from "@/outbox/hooks/useOutboxRunner";
 import { useCaptureRecovery } from "@/photos/captureRecovery";
+import { useEntitlementSync } from "@/premium/hooks/useEntitlementSync";
 import { RECORD_KINDS } from "@/recordKinds";
 import { ToastHost } from "@/ui/feedback/Toast";
 import { CloseButton } from "@/ui/layout/CloseButton";
@@ -35,6 +36,7 @@ export default function RootLayout(): ReactNode {
   const colors = useColors();
 
   useSessionSync();
+  useEntitlementSync();
   useSessionVerification();
   usePushRegistration();
   useOutboxRunner(RECORD_KINDS, useUserId());

@@ -1,5 +1,1 @@
-import type { ReactNode } from "react";
-
-export default function PaywallRoute(): ReactNode {
-  return null;
-}
+export { PaywallScreen as default } from "@/premium/components/PaywallScreen";

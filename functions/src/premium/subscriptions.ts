@@ -1,7 +1,8 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { getFirestore, type Query } from "firebase-admin/firestore";
 
-import type { Account } from "@/domain/account/account";
+import { type Account, getPremiumStatus } from "@/domain/account/account";
+import { resetBaselines } from "@/functions/alerts/resetBaselines";
 import { createConverter } from "@/functions/firestore/converter";
 import { getUserCollection, getUserRef } from "@/functions/firestore/users";
 import type { Subscription } from "@/functions/services/ServerServices";
@@ -36,7 +37,7 @@ export function getDueSubscriptionsQuery(now: number): Query<SubscriptionDocumen
  * Stores a verified subscription and updates its user's entitlement. The latest expiry among the
  * user's subscriptions counts, so an old receipt from one store cannot end a plan from another.
  */
-export function saveSubscription(
+export async function saveSubscription(
   subscription: Subscription,
   receipt: string,
   now: number,
@@ -45,6 +46,12 @@ export function saveSubscription(
   const collection = getUserCollection<SubscriptionDocument>(userId, COLLECTION_NAME);
   const subscriptionRef = collection.doc(encodeURIComponent(id));
   const nextCheckAt = getNextCheckTime(expiresAt, now);
+
+  const user = (await getUserRef(userId).get()).data();
+  // An alert must not compare the first reading after a lapse with a baseline from before it.
+  if (user && getPremiumStatus(user, now) === "lapsed" && expiresAt > now) {
+    await resetBaselines(userId);
+  }
 
   return getFirestore().runTransaction(async (transaction) => {
     const { docs } = await transaction.get(collection);

@@ -30,6 +30,8 @@ const DEFAULT_HANDLERS: Handlers = {
   listReceivedDistressAlerts: () => [],
   getStationHistory: ({ range }) => buildHistory(range),
   getStations: () => [AIN, SAONE, SEINE],
+  getStationWeather: () => null,
+  listFavourites: () => [],
   registerPushToken: () => null,
   unregisterPushToken: () => null,
 };
