@@ -1,12 +1,12 @@
-import { upperFirst } from "es-toolkit";
+import { upperFirst, without } from "es-toolkit";
 
 export type StationLabel = {
   /** Empty if the label names no river. */
   river: string;
   /** The town, then the locality if there is one. */
   nameParts: string[];
-  /** Usually the operator or the instrument. Empty if the label has none. */
-  suffix: string;
+  /** The river's branch, the operator or the instrument: what tells apart two gauges of a town. */
+  qualifiers: string[];
 };
 
 const OUTSIDE_BRACKETS = String.raw`(?![^[]*\])`;
@@ -30,22 +30,24 @@ function removeAnnotations(text: string): string {
   return upperFirst(mainText || collapseSpaces(text.replace(BRACKETED_TEXT, "$1")));
 }
 
-/**
- * Parses "<river> à <town> [locality] - <suffix>". Returns null for a label of another form.
- */
+function listAnnotations(text: string): string[] {
+  return (text.match(BRACKETED_TEXT) ?? []).map(removeAnnotations);
+}
+
+/** Parses "<river> à <town> [locality] - <suffix>". Returns null for a label of another form. */
 export function parseStationLabel(label: string): StationLabel | null {
   const [head = "", ...suffixes] = collapseSpaces(label).split(SUFFIX_SEPARATOR);
   const match = RIVER_AND_LOCATION.exec(head.replace(ADDITIONAL_TOWNS, " "));
   if (!match) return null;
 
-  const [, river = "", preposition = "", location = ""] = match;
+  const [, riverText = "", preposition = "", location = ""] = match;
   const town = (CONTRACTED_ARTICLES[preposition] ?? "") + removeAnnotations(location);
-  const localities = [...location.matchAll(BRACKETED_TEXT)]
-    .map(([annotation]) => removeAnnotations(annotation))
-    .filter((locality) => !town.includes(locality));
+  const localities = listAnnotations(location).filter((locality) => !town.includes(locality));
+  const river = removeAnnotations(riverText);
+  const suffix = upperFirst(suffixes.join(", ").replace(BRACKETED_TEXT, "($1)"));
   return {
-    river: removeAnnotations(river),
+    river,
     nameParts: [town, ...localities],
-    suffix: upperFirst(suffixes.join(", ").replace(BRACKETED_TEXT, "($1)")),
+    qualifiers: without([...listAnnotations(riverText), suffix], river, ""),
   };
 }

@@ -11,8 +11,14 @@ import { INITIAL_LOOKBACK_MS } from "@/functions/readings/loadHistory";
 /** Within Hub'Eau's limit of one calendar month, in every month. */
 const MAX_LOOKBACK_MS = 27 * millisecondsInDay;
 
-/** A request has one start time, so a lagging series makes the others in it repeat their rows. */
-const MAX_START_SPREAD_MS = 3 * millisecondsInHour;
+/**
+ * A request has one start time, so a lagging station makes the others in it repeat their rows.
+ * This bounds the repeated time, summed over the stations of a request.
+ */
+const MAX_REPEATED_MS = 12 * millisecondsInHour;
+
+/** Beyond this lag between its flow and its height, a station is requested once per quantity. */
+const MAX_QUANTITY_LAG_MS = 3 * millisecondsInHour;
 
 /** How far ahead of our clock a reading may be dated. */
 const MAX_CLOCK_SKEW_MS = 15 * millisecondsInMinute;
@@ -32,7 +38,7 @@ function listCursors(
 ): Cursor[] {
   const flowStartTime = getStartTime(history?.flow, now);
   const heightStartTime = getStartTime(history?.height, now);
-  if (Math.abs(flowStartTime - heightStartTime) <= MAX_START_SPREAD_MS) {
+  if (Math.abs(flowStartTime - heightStartTime) <= MAX_QUANTITY_LAG_MS) {
     return [{ stationCode, quantity: null, startTime: Math.min(flowStartTime, heightStartTime) }];
   }
   return [
@@ -41,21 +47,21 @@ function listCursors(
   ];
 }
 
-function canJoinBatch(batch: ObservationQuery, startTime: number): boolean {
-  return (
-    batch.stationCodes.length < MAX_CODES_PER_REQUEST &&
-    startTime - batch.startTime <= MAX_START_SPREAD_MS
-  );
-}
-
 function splitIntoBatches(cursors: Cursor[], endTime: number): ObservationQuery[] {
   const batches: ObservationQuery[] = [];
+  let repeatedMs = 0;
   for (const { stationCode, quantity, startTime } of sortBy(cursors, ["startTime"])) {
     const batch = batches.at(-1);
-    if (batch && canJoinBatch(batch, startTime)) {
+    repeatedMs += startTime - (batch?.startTime ?? startTime);
+    if (
+      batch &&
+      batch.stationCodes.length < MAX_CODES_PER_REQUEST &&
+      repeatedMs <= MAX_REPEATED_MS
+    ) {
       batch.stationCodes.push(stationCode);
     } else {
       batches.push({ stationCodes: [stationCode], quantity, startTime, endTime });
+      repeatedMs = 0;
     }
   }
   return batches;

@@ -13,11 +13,14 @@ import { planBatches } from "@/functions/poll/planBatches";
 import { getMedianAgeMinutes, type PollSummary } from "@/functions/poll/pollSummary";
 import { writeHistory } from "@/functions/readings/historyStore";
 import { publishReadings } from "@/functions/readings/publishReadings";
+import { selectRecentPoints } from "@/functions/readings/recentPoints";
 import type { Series } from "@/functions/readings/series";
 import type { ServerServices } from "@/functions/services/ServerServices";
 import { readSnapshot } from "@/functions/snapshots/snapshotStore";
 import { readStations } from "@/functions/stations/catalogue";
 import { syncCatalogue } from "@/functions/stations/syncCatalogue";
+
+type BatchResult = ObservationPage & { newPointCount: number };
 
 /** A new deployment does not wait for the daily `syncStations`. */
 async function loadStations(services: ServerServices, signal: AbortSignal): Promise<Station[]> {
@@ -45,6 +48,18 @@ function buildUpdates(seriesList: Series[], stations: Record<string, Station>): 
   });
 }
 
+/** Drops all but the recent points, so that memory use does not grow with a backlog. */
+function summarizeBatch(page: ObservationPage, newSeriesList: Series[]): BatchResult {
+  return {
+    ...page,
+    newPointCount: sumBy(newSeriesList, ({ points }) => points.length),
+    seriesList: newSeriesList.map((series) => ({
+      ...series,
+      points: selectRecentPoints(series.points),
+    })),
+  };
+}
+
 /**
  * Downloads new readings, evaluates the alert rules on them and stores them. The cursors advance
  * last and every earlier step is idempotent, so a poll can safely die or run twice.
@@ -59,7 +74,7 @@ export async function pollReadings(services: ServerServices): Promise<PollSummar
   ]);
   const stationsByCode = keyBy(stations, ({ code }) => code);
 
-  async function processBatch(batch: ObservationQuery): Promise<ObservationPage | null> {
+  async function processBatch(batch: ObservationQuery): Promise<BatchResult | null> {
     try {
       const page = await services.hubeau.fetchOldestPage(batch, signal);
       const seriesList = page.seriesList
@@ -67,7 +82,7 @@ export async function pollReadings(services: ServerServices): Promise<PollSummar
         .filter(({ points }) => points.length > 0);
       await alerts.processUpdates(buildUpdates(seriesList, stationsByCode));
       await writeHistory(seriesList);
-      return { ...page, seriesList };
+      return summarizeBatch(page, seriesList);
     } catch (error) {
       logError("poll-batch-failed", error, { stationCount: batch.stationCodes.length });
       return null;
@@ -75,20 +90,20 @@ export async function pollReadings(services: ServerServices): Promise<PollSummar
   }
 
   const batches = planBatches(stations, histories ?? {}, now);
-  const pages = compact(
+  const results = compact(
     await pMap(batches, processBatch, { concurrency: MAX_CONCURRENT_REQUESTS }),
   );
-  const newSeriesList = pages.flatMap(({ seriesList }) => seriesList);
+  const newSeriesList = results.flatMap(({ seriesList }) => seriesList);
   const latestReadings = await publishReadings(stations, newSeriesList);
   await alerts.deliverPendingAlerts();
 
   return {
     batchCount: batches.length,
-    failedBatchCount: batches.length - pages.length,
-    backlogBatchCount: pages.filter(({ hasNextPage }) => hasNextPage).length,
-    rowCount: sumBy(pages, ({ rowCount }) => rowCount),
-    rejectedRowCount: sumBy(pages, ({ rejectedRowCount }) => rejectedRowCount),
-    newPointCount: sumBy(newSeriesList, ({ points }) => points.length),
+    failedBatchCount: batches.length - results.length,
+    backlogBatchCount: results.filter(({ hasNextPage }) => hasNextPage).length,
+    rowCount: sumBy(results, ({ rowCount }) => rowCount),
+    rejectedRowCount: sumBy(results, ({ rejectedRowCount }) => rejectedRowCount),
+    newPointCount: sumBy(results, ({ newPointCount }) => newPointCount),
     medianAgeMinutes: getMedianAgeMinutes(latestReadings, now),
   };
 }

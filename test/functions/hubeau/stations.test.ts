@@ -44,6 +44,15 @@ it("keeps the suffixes of two stations that would look the same", () => {
   ]);
 });
 
+it("tells apart two branches of a river in one town", () => {
+  const stations = parseStations([
+    { ...ROW, libelle_station: "La Couze d'Ardes à Madriat" },
+    { ...ROW, libelle_station: "La Couze d'Ardes [dérivation] à Madriat" },
+  ]);
+
+  expect(stations.map(({ name }) => name)).toEqual(["Madriat", "Madriat · Dérivation"]);
+});
+
 it.each([
   ["corrects swapped coordinates", [5.3362, 46.0474], { lat: 46.0474, lon: 5.3362 }],
   ["keeps the coordinates of Mayotte", [-12.78, 45.13], { lat: -12.78, lon: 45.13 }],

@@ -55,9 +55,15 @@ it("skips a closed station that has never reported", () => {
 });
 
 it("puts a lagging station in a later batch of its own", () => {
-  const batches = planForAges([5, 1, 1].map((age) => ({ flow: age, height: age })));
+  const batches = planForAges([14, 1, 1].map((age) => ({ flow: age, height: age })));
 
   expect(batches.map(({ stationCodes }) => stationCodes)).toEqual([["1", "2"], ["0"]]);
+});
+
+it("ends a batch before its stations repeat more than 12 h of rows in total", () => {
+  const batches = planForAges([6, 1, 1, 1].map((age) => ({ flow: age, height: age })));
+
+  expect(batches.map(({ stationCodes }) => stationCodes)).toEqual([["3"], ["0", "1", "2"]]);
 });
 
 it("puts at most 100 stations in a batch", () => {
