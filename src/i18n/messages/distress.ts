@@ -1,7 +1,6 @@
 export const en = {
   title: "Distress alert",
   needsHelp: "{{pseudonym}} needs help",
-  ownAlert: "Your alert",
   sentAt: "Sent at {{time}} · {{age}}",
   message: "“{{message}}”",
   directions: {
@@ -14,11 +13,10 @@ export const en = {
     W: "west of you",
     NW: "north-west of you",
   },
-  yourPosition: "Your position",
   positionTitle: "Position to give to 112",
   permission: "Allow location to see how far away this person is.",
   noDistance: "Your position was not found, so the distance is unknown.",
-  approximateDistance: "Your own position is approximate, and so is this distance.",
+  approximateDistance: "One of the two positions is approximate.",
   safety: "Stay out of the water. Amont has not called the emergency services: call 112.",
   acknowledge: "I'm coming",
   acknowledged: "You answered that you're coming.",
@@ -32,8 +30,7 @@ export const en = {
     },
     expired: {
       title: "Alert expired",
-      message:
-        "{{pseudonym}} sent it over 2 hours ago and did not cancel it. If in doubt, call 112.",
+      message: "{{pseudonym}} sent it over 2 hours ago. If in doubt, call 112.",
     },
   },
   unavailable: {
@@ -49,7 +46,6 @@ export const en = {
 export const fr: typeof en = {
   title: "Alerte de détresse",
   needsHelp: "{{pseudonym}} a besoin d'aide",
-  ownAlert: "Votre alerte",
   sentAt: "Envoyée à {{time}} · {{age}}",
   message: "«\u00a0{{message}}\u00a0»",
   directions: {
@@ -62,11 +58,10 @@ export const fr: typeof en = {
     W: "à l'ouest",
     NW: "au nord-ouest",
   },
-  yourPosition: "Votre position",
   positionTitle: "Position à donner au 112",
   permission: "Autorisez la localisation pour savoir à quelle distance est cette personne.",
   noDistance: "Votre position est introuvable\u00a0: la distance est inconnue.",
-  approximateDistance: "Votre position est approximative, cette distance aussi.",
+  approximateDistance: "L'une des deux positions est approximative.",
   safety: "N'entrez pas dans l'eau. Amont n'a pas prévenu les secours\u00a0: appelez le\u00a0112.",
   acknowledge: "J'arrive",
   acknowledged: "Vous avez indiqué que vous arrivez.",
@@ -81,7 +76,7 @@ export const fr: typeof en = {
     expired: {
       title: "Alerte expirée",
       message:
-        "{{pseudonym}} l'a envoyée il y a plus de 2\u00a0heures sans l'annuler. Dans le doute, appelez le\u00a0112.",
+        "{{pseudonym}} l'a envoyée il y a plus de 2\u00a0heures. Dans le doute, appelez le\u00a0112.",
     },
   },
   unavailable: {

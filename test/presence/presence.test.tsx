@@ -1,0 +1,93 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { DEV_POSITION } from "@/dev/backend/config";
+import type { PremiumStatus } from "@/domain/account/account";
+import { renderApp } from "@/test/support/app/renderApp";
+import { buildAccount } from "@/test/support/app/sampleData";
+import { NEARBY_POSITION } from "@/test/support/app/sampleDistress";
+
+async function renderMap(visibleToOthers: boolean, status: PremiumStatus = "premium") {
+  const app = await renderApp({
+    path: "/map",
+    status,
+    handlers: {
+      getAccount: () => ({ ...buildAccount(status), visibleToOthers }),
+      setVisibility: () => null,
+      reportPresence: () => null,
+    },
+  });
+  await screen.findByLabelText("Your position");
+  return app;
+}
+
+function getToggle() {
+  return screen.getByRole("switch", { name: "Visible to others" });
+}
+
+it("sends only a rounded query while visibility is off", async () => {
+  const app = await renderMap(false);
+
+  await waitFor(() =>
+    expect(app.listInputs("listNearbyUsers")).toEqual([{ lat: 46.048, lon: 5.339 }]),
+  );
+  expect(app.listInputs("reportPresence")).toEqual([]);
+});
+
+it("reports the position once visibility is turned on", async () => {
+  const app = await renderMap(false);
+
+  fireEvent(getToggle(), "valueChange", true);
+
+  await waitFor(() => expect(app.listInputs("reportPresence")).toEqual([DEV_POSITION]));
+});
+
+it.each([
+  { distanceMetres: 111, latitudeOffset: 0.001, expectedCount: 1 },
+  { distanceMetres: 334, latitudeOffset: 0.003, expectedCount: 2 },
+])(
+  "has sent $expectedCount reports after moving $distanceMetres m",
+  async ({ latitudeOffset, expectedCount }) => {
+    const app = await renderMap(true);
+
+    await app.setLocation({
+      position: { ...DEV_POSITION, lat: DEV_POSITION.lat + latitudeOffset },
+    });
+
+    expect(app.listInputs("reportPresence")).toHaveLength(expectedCount);
+  },
+);
+
+it("stops reporting in the background", async () => {
+  const app = await renderMap(true);
+
+  await app.setForeground(false);
+  await app.setLocation({ position: NEARBY_POSITION });
+
+  expect(app.listInputs("reportPresence")).toEqual([DEV_POSITION]);
+});
+
+it("stops reporting on another tab", async () => {
+  const app = await renderMap(true);
+
+  await act(async () => router.navigate("/"));
+  await app.setLocation({ position: NEARBY_POSITION });
+
+  expect(app.listInputs("reportPresence")).toEqual([DEV_POSITION]);
+});
+
+it("reports nothing after a lapse", async () => {
+  const app = await renderMap(true, "lapsed");
+
+  expect(app.listInputs("reportPresence")).toEqual([]);
+});
+
+it("says that the user is still visible if turning visibility off fails", async () => {
+  const app = await renderMap(true);
+  await app.setOnline(false);
+
+  fireEvent(getToggle(), "valueChange", false);
+
+  expect(await screen.findByText(/^You are still visible/)).toBeVisible();
+  await waitFor(() => expect(getToggle()).toBeChecked());
+});
