@@ -1,4 +1,5 @@
 import type { RecordKind } from "@/outbox/RecordKind";
+import { reportKind } from "@/reports/reportKind";
 
 /** Everything that is written through the outbox. */
-export const RECORD_KINDS: RecordKind[] = [];
+export const RECORD_KINDS: RecordKind[] = [reportKind];

@@ -10,8 +10,10 @@ export const MAX_PHOTO_AGE_MS = 10 * millisecondsInMinute;
 
 export type PollutionType = (typeof POLLUTION_TYPES)[number];
 
-/** The fields that the user fills in. */
+/** The fields of the report form. */
 export const reportDetailsSchema = object({
+  photoId: recordIdSchema,
+  takenAt: timeSchema,
   type: string().required().oneOf(POLLUTION_TYPES),
   note: string().trim().max(MAX_REPORT_NOTE_LENGTH).default(""),
   /** True if the recipients may see the reporter's e-mail address. */
@@ -20,8 +22,6 @@ export const reportDetailsSchema = object({
 
 export const reportSubmissionSchema = reportDetailsSchema.concat(positionSchema).shape({
   id: recordIdSchema,
-  photoId: recordIdSchema,
-  takenAt: timeSchema,
   confirmedAt: timeSchema,
   accuracyMetres: number().min(0).max(1_000_000).nullable().default(null),
 });

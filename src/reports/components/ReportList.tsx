@@ -1,0 +1,55 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useGatedAction } from "@/premium/hooks/useGatedAction";
+import { ReportRow } from "@/reports/components/ReportRow";
+import { useReports } from "@/reports/hooks/useReports";
+import { ListCell } from "@/ui/content/ListCell";
+import { Button } from "@/ui/controls/Button";
+import { OfflineBanner } from "@/ui/feedback/Banner";
+import { EmptyState } from "@/ui/feedback/EmptyState";
+import { ErrorState } from "@/ui/feedback/ErrorState";
+import { SkeletonCards } from "@/ui/feedback/Skeleton";
+import { useRefreshControl } from "@/ui/hooks/useRefreshControl";
+
+export function ReportList(): ReactNode {
+  const { t } = useTranslation("reports");
+  const { reports, query } = useReports();
+  const refreshControl = useRefreshControl(query.refetch);
+  const openForm = useGatedAction("premium", () => router.push("/reports/new"));
+  const newReportAction = { label: t("newReport"), onPress: openForm };
+
+  if (reports.length === 0) {
+    if (query.isPending) return <SkeletonCards cardHeight={104} />;
+    if (!query.data) return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return (
+      <EmptyState
+        icon="warning-outline"
+        title={t("empty.title")}
+        message={t("empty.message")}
+        action={newReportAction}
+      />
+    );
+  }
+
+  return (
+    <>
+      <OfflineBanner />
+      <FlashList
+        data={reports}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <ListCell isFirst={index === 0} isLast={index === reports.length - 1}>
+            <ReportRow report={item} />
+          </ListCell>
+        )}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+      />
+      <Button icon="camera" {...newReportAction} />
+    </>
+  );
+}
