@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 
 import { FavouritesScreen } from "@/favourites/components/FavouritesScreen";
+import { SosButton } from "@/sos/components/SosButton";
 
 export default function FavouritesRoute(): ReactNode {
-  return <FavouritesScreen />;
+  return <FavouritesScreen floatingAction={<SosButton />} />;
 }

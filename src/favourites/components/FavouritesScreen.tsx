@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { openSignInAndReturn } from "@/account/openSignIn";
 import { useUserId } from "@/account/session";
@@ -13,12 +14,13 @@ import { ErrorState } from "@/ui/feedback/ErrorState";
 import { SkeletonCards } from "@/ui/feedback/Skeleton";
 import { useIsOnline } from "@/ui/hooks/useIsOnline";
 import { TabScreen } from "@/ui/layout/TabScreen";
+import { SCREEN_PADDING } from "@/ui/theme";
 
 type ContentProps = { renderAlertStatus?(favourite: Favourite): ReactNode };
 
 type Props = ContentProps & {
   headerAction?: ReactNode;
-  /** Shown over every state of the tab. It positions itself. */
+  /** Shown over every state of the tab. */
   floatingAction?: ReactNode;
 };
 
@@ -31,7 +33,7 @@ export function FavouritesScreen({
   return (
     <TabScreen title={t("tabs.favourites")} actions={headerAction}>
       <FavouritesContent renderAlertStatus={renderAlertStatus} />
-      {floatingAction}
+      <View style={styles.floatingAction}>{floatingAction}</View>
     </TabScreen>
   );
 }
@@ -81,3 +83,7 @@ function FavouritesContent({ renderAlertStatus }: ContentProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  floatingAction: { position: "absolute", right: SCREEN_PADDING, bottom: SCREEN_PADDING },
+});
