@@ -1,4 +1,4 @@
-import { minBy } from "es-toolkit";
+import { deburr, sortBy } from "es-toolkit";
 import { type ObjectSchema, string } from "yup";
 
 import { getDistanceMetres, type Position, positionSchema } from "@/domain/geo/position";
@@ -22,9 +22,14 @@ export const exitPointSchema: ObjectSchema<ExitPointInput> = positionSchema.shap
   label: string().transform(normalizeLabel).required().max(MAX_LABEL_LENGTH),
 });
 
-export function findNearestExitPoint<Point extends Position>(
+/** Sorts by distance from `origin`, nearest first, or by label if `origin` is null. */
+export function sortExitPoints<Point extends ExitPointInput>(
   exitPoints: readonly Point[],
-  origin: Position,
-): Point | null {
-  return minBy(exitPoints, (exitPoint) => getDistanceMetres(origin, exitPoint)) ?? null;
+  origin: Position | null,
+): Point[] {
+  const keyedPoints = exitPoints.map((exitPoint) => ({
+    exitPoint,
+    key: origin ? getDistanceMetres(origin, exitPoint) : deburr(exitPoint.label).toLowerCase(),
+  }));
+  return sortBy(keyedPoints, ["key"]).map(({ exitPoint }) => exitPoint);
 }

@@ -6,6 +6,7 @@ import { enGB } from "date-fns/locale/en-GB";
 import { fr } from "date-fns/locale/fr";
 
 import { formatDecimal, formatValue, formatValueWithUnit } from "@/domain/format/numbers";
+import { getCompassPoint, getDistanceMetres, type Position } from "@/domain/geo/position";
 import type { Language } from "@/domain/language";
 import type { Quantity } from "@/domain/readings/reading";
 import { i18n } from "@/i18n/i18n";
@@ -17,6 +18,10 @@ export type Formatters = {
   formatValueWithUnit(value: number, quantity: Quantity): string;
   /** "850 m", "2.9 km", "48 km". */
   formatDistance(metres: number): string;
+  /** "2.9 km SE". */
+  formatDirection(origin: Position, destination: Position): string;
+  /** "46.04812° N, 5.33905° E". Five decimals of a degree are about 1 m. */
+  formatCoordinates(position: Position): string;
   /** `pattern` is a date-fns pattern. */
   formatDate(time: number, pattern: string): string;
   /** "09:29". */
@@ -63,11 +68,26 @@ export function createFormatters(language: Language): Formatters {
     return `${formatDecimal(metres / 1000, metres < 9950 ? 1 : 0, language)}\u00a0km`;
   }
 
+  function formatDirection(origin: Position, destination: Position): string {
+    const distance = formatDistance(getDistanceMetres(origin, destination));
+    return `${distance}\u00a0${t(`compass.${getCompassPoint(origin, destination)}`)}`;
+  }
+
+  function formatDegrees(degrees: number, hemisphere: "N" | "S" | "E" | "W"): string {
+    return `${formatDecimal(Math.abs(degrees), 5, language)}°\u00a0${t(`compass.${hemisphere}`)}`;
+  }
+
+  function formatCoordinates({ lat, lon }: Position): string {
+    return `${formatDegrees(lat, lat < 0 ? "S" : "N")}, ${formatDegrees(lon, lon < 0 ? "W" : "E")}`;
+  }
+
   return {
     formatDecimal: (value, decimalCount) => formatDecimal(value, decimalCount, language),
     formatValue: (value, quantity) => formatValue(value, quantity, language),
     formatValueWithUnit: (value, quantity) => formatValueWithUnit(value, quantity, language),
     formatDistance,
+    formatDirection,
+    formatCoordinates,
     formatDate,
     formatTime,
     formatDay,

@@ -9,7 +9,10 @@ import type { MapCamera } from "@/services/map/MapViewProps";
 /** A disc that a map shows in full, whatever its size. */
 export type MapRegion = { center: Position; radiusMetres: number };
 
-const MAINLAND_FRANCE: MapRegion = { center: { lat: 46.5, lon: 2.4 }, radiusMetres: 560_000 };
+export const MAINLAND_FRANCE: MapRegion = {
+  center: { lat: 46.5, lon: 2.4 },
+  radiusMetres: 560_000,
+};
 const MIN_RADIUS_METRES = 500;
 
 /** Returns a region that contains all of `positions`, or mainland France if there are none. */

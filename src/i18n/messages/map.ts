@@ -14,7 +14,7 @@ export const en = {
     recenter: "Centre on my position",
     reports: "Pollution reports",
   },
-  markers: { user: "Your position", nearbyUser: "Nearby user" },
+  markers: { user: "Your position" },
   notices: {
     locationNeeded: "Allow location to see where you are, your nearest exit and who is nearby.",
     approximate: "Your position is only known to within {{distance}}. Turn on precise location.",
@@ -41,7 +41,7 @@ export const fr: typeof en = {
     recenter: "Centrer sur ma position",
     reports: "Signalements de pollution",
   },
-  markers: { user: "Votre position", nearbyUser: "Utilisateur à proximité" },
+  markers: { user: "Votre position" },
   notices: {
     locationNeeded: "Autorisez la localisation pour vous situer et voir qui est à proximité.",
     approximate: "Position connue à {{distance}} près. Activez la position exacte.",

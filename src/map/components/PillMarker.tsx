@@ -1,18 +1,18 @@
 import type { ReactNode } from "react";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { View } from "react-native";
 
 import { LABEL_SIZE } from "@/map/labels";
 import { Icon, type IconName } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { type ColorName, defineThemedStyles, FLOATING_SHADOW, useColors } from "@/ui/theme";
 
-type Props = { icon: IconName; text: string; color: ColorName; style?: StyleProp<ViewStyle> };
+type Props = { icon: IconName; text: string; color: ColorName };
 
-export function PillMarker({ icon, text, color, style }: Props): ReactNode {
+export function PillMarker({ icon, text, color }: Props): ReactNode {
   const styles = useStyles();
   const foreground = color === "emergency" ? "onEmergency" : "onPrimary";
   return (
-    <View style={[styles.pill, { backgroundColor: useColors()[color] }, style]}>
+    <View style={[styles.pill, { backgroundColor: useColors()[color] }]}>
       <Icon name={icon} size={15} color={foreground} />
       <Text
         variant="secondaryStrong"

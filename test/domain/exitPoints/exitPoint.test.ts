@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { exitPointSchema, findNearestExitPoint } from "@/domain/exitPoints/exitPoint";
+import { exitPointSchema, sortExitPoints } from "@/domain/exitPoints/exitPoint";
 
 const labelSchema = exitPointSchema.pick(["label"]);
 
@@ -37,17 +37,17 @@ describe("exitPointSchema", () => {
   });
 });
 
-describe("findNearestExitPoint", () => {
-  const origin = { lat: 46, lon: 5 };
+describe("sortExitPoints", () => {
+  const northPoint = { id: "north", label: "écluse", lat: 46.01, lon: 5 };
+  const eastPoint = { id: "east", label: "Gué", lat: 46, lon: 5.012 };
 
   it("compares ground distances, not degrees", () => {
-    const northPoint = { lat: 46.01, lon: 5 };
-    const eastPoint = { lat: 46, lon: 5.012 };
+    const sorted = sortExitPoints([northPoint, eastPoint], { lat: 46, lon: 5 });
 
-    expect(findNearestExitPoint([northPoint, eastPoint], origin)).toBe(eastPoint);
+    expect(sorted).toEqual([eastPoint, northPoint]);
   });
 
-  it("returns null without exit points", () => {
-    expect(findNearestExitPoint([], origin)).toBeNull();
+  it("compares labels, ignoring case and accents, without an origin", () => {
+    expect(sortExitPoints([eastPoint, northPoint], null)).toEqual([northPoint, eastPoint]);
   });
 });

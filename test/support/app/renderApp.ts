@@ -31,6 +31,7 @@ const DEFAULT_HANDLERS: Handlers = {
   getStationHistory: ({ range }) => buildHistory(range),
   getStations: () => [AIN, SAONE, SEINE],
   getStationWeather: () => null,
+  listExitPoints: () => [],
   listFavourites: () => [],
   registerPushToken: () => null,
   unregisterPushToken: () => null,

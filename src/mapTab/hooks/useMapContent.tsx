@@ -1,0 +1,71 @@
+import { useTranslation } from "react-i18next";
+
+import { NEARBY_RADIUS_METRES } from "@/domain/presence/presence";
+import type { Fix } from "@/location/fix";
+import type { IgnMapProps } from "@/map/components/IgnMap";
+import { UserMarker } from "@/map/components/UserMarker";
+import { useExitPointLayer } from "@/mapTab/hooks/useExitPointLayer";
+import { useStationLayer } from "@/mapTab/hooks/useStationLayer";
+import { useAccess } from "@/premium/hooks/useAccess";
+import { usePresence } from "@/presence/hooks/usePresence";
+import type { MapCircle, MapMarker, PointLayer } from "@/services/map/MapViewProps";
+import { useDistressMarkers } from "@/sos/hooks/useDistressMarkers";
+import { useColors } from "@/ui/theme";
+
+type MapContent = Required<Pick<IgnMapProps, "circles" | "labels" | "markers" | "pointLayers">>;
+
+function useCircles(fix: Fix | null): MapCircle[] {
+  const colors = useColors();
+  const access = useAccess();
+  const circles: MapCircle[] = [];
+  // After a lapse no dots are loaded, and an empty circle would say that nobody is nearby.
+  if (fix && access === "premium") {
+    circles.push({
+      id: "nearbyArea",
+      center: fix,
+      radiusMetres: NEARBY_RADIUS_METRES,
+      color: colors.primary,
+      variant: "dashed",
+    });
+  }
+  if (fix?.accuracyMetres) {
+    circles.push({
+      id: "accuracy",
+      center: fix,
+      radiusMetres: fix.accuracyMetres,
+      color: colors.falling,
+      variant: "filled",
+    });
+  }
+  return circles;
+}
+
+function useUserMarkers(fix: Fix | null): MapMarker[] {
+  const { t } = useTranslation("map");
+  if (!fix) return [];
+  return [
+    { id: "user", position: fix, content: <UserMarker />, accessibilityLabel: t("markers.user") },
+  ];
+}
+
+function useNearbyUserLayer(fix: Fix | null): PointLayer {
+  const colors = useColors();
+  return {
+    id: "nearbyUsers",
+    points: usePresence(fix).map((position, index) => ({ ...position, id: String(index) })),
+    color: colors.nearbyUser,
+    outlineColor: colors.markerOutline,
+  };
+}
+
+/** Returns everything that the Map tab draws. Later layers and markers cover earlier ones. */
+export function useMapContent(fix: Fix | null): MapContent {
+  const exitPoints = useExitPointLayer();
+  const stations = useStationLayer();
+  return {
+    circles: useCircles(fix),
+    pointLayers: [stations.layer, useNearbyUserLayer(fix), exitPoints.layer],
+    labels: [...exitPoints.labels, ...stations.labels],
+    markers: [...useUserMarkers(fix), ...useDistressMarkers()],
+  };
+}
