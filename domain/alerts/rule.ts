@@ -61,6 +61,8 @@ export function resetBaseline(rule: AlertRule): AlertRule {
   return { ...rule, ...INITIAL_TRIGGER_STATE };
 }
 
-export function getWatchedQuantity(condition: AlertCondition): Quantity {
+export function getWatchedQuantity(
+  condition: { kind: "change" } | { kind: "level"; quantity: Quantity },
+): Quantity {
   return condition.kind === "level" ? condition.quantity : "flow";
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from "react";
 
 import { useSessionVerification } from "@/account/hooks/useSessionVerification";
 import { useSessionSync, useUserId } from "@/account/session";
+import { useNotificationTaps } from "@/notifications/useNotificationTaps";
 import { usePushRegistration } from "@/notifications/usePushRegistration";
 import { useOutboxRunner } from "@/outbox/hooks/useOutboxRunner";
 import { useCaptureRecovery } from "@/photos/captureRecovery";
@@ -39,6 +40,7 @@ export default function RootLayout(): ReactNode {
   useEntitlementSync();
   useSessionVerification();
   usePushRegistration();
+  useNotificationTaps();
   useOutboxRunner(RECORD_KINDS, useUserId());
   useEffect(() => hideSplashScreen(), []);
   useCaptureRecovery();

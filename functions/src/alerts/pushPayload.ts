@@ -1,10 +1,10 @@
 import { millisecondsInHour } from "date-fns/constants";
 
+import { formatConditionValue } from "@/domain/alerts/conditionValue";
 import type { AlertNotification } from "@/domain/alerts/event";
 import { formatMove } from "@/domain/alerts/formatMove";
 import { formatTimeOfDay } from "@/domain/alerts/quietHours";
 import type { AlertCondition } from "@/domain/alerts/rule";
-import { formatValueWithUnit } from "@/domain/format/numbers";
 import type { Language } from "@/domain/language";
 import type { PushPayload } from "@/domain/notifications/push";
 import { formatStationLabel, type Station } from "@/domain/stations/station";
@@ -35,7 +35,7 @@ function formatSummary(
   language: Language,
 ): string {
   if (condition.kind === "change") return TEXTS[language].change[direction];
-  const level = formatValueWithUnit(condition.levelValue, condition.quantity, language);
+  const level = formatConditionValue(condition, language);
   return `${TEXTS[language][condition.quantity][direction]} ${level}`;
 }
 
