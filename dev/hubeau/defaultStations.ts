@@ -46,25 +46,27 @@ function createHydrograph(code: string, baseFlow: number): Hydrograph {
     : createDamHydrograph(baseFlow, releaseHour);
 }
 
+function createSeries(code: string, baseFlow: number, originTime: number): FakeStation["series"] {
+  if (code === STATION_CODES.silent) return {};
+  const hydrograph = createHydrograph(code, baseFlow);
+  const getFlow = createFlowGauge(hydrograph, getStationSeed(code), originTime);
+  const schedule = getSchedule(code, originTime);
+  const flow = createGeneratedSeries(getFlow, schedule);
+  const height = createGeneratedSeries((time) => convertFlowToHeight(getFlow(time)), schedule);
+  return HEIGHT_ONLY_CODES.includes(code) ? { height } : { flow, height };
+}
+
 /** The curves are relative to `originTime`, so every start of the fake shows the same charts. */
 export function createDefaultStations(originTime: number): FakeStation[] {
-  return DEFAULT_STATION_TABLE.map(([code, label, departmentCode, lat, lon, baseFlow]) => {
-    const hydrograph = createHydrograph(code, baseFlow);
-    const getFlow = createFlowGauge(hydrograph, getStationSeed(code), originTime);
-    const schedule = getSchedule(code, originTime);
-    const flow = createGeneratedSeries(getFlow, schedule);
-    const height = createGeneratedSeries((time) => convertFlowToHeight(getFlow(time)), schedule);
-    return {
-      row: {
-        code_station: code,
-        libelle_station: label,
-        code_departement: departmentCode,
-        latitude_station: lat,
-        longitude_station: lon,
-        en_service: code !== STATION_CODES.closed,
-      },
-      series: HEIGHT_ONLY_CODES.includes(code) ? { height } : { flow, height },
-      ...(code === STATION_CODES.silent && { series: {} }),
-    };
-  });
+  return DEFAULT_STATION_TABLE.map(([code, label, departmentCode, lat, lon, baseFlow]) => ({
+    row: {
+      code_station: code,
+      libelle_station: label,
+      code_departement: departmentCode,
+      latitude_station: lat,
+      longitude_station: lon,
+      en_service: code !== STATION_CODES.closed,
+    },
+    series: createSeries(code, baseFlow, originTime),
+  }));
 }

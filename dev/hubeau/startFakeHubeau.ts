@@ -25,11 +25,18 @@ export type FakeHubeau = {
 
 type FakeHubeauOptions = { port: number; clock: Clock; recordedDataDirectory?: string };
 
+export function loadFakeStations(
+  recordedDataDirectory: string | undefined,
+  now: number,
+): FakeStation[] {
+  return recordedDataDirectory
+    ? loadRecordedStations(recordedDataDirectory, now)
+    : createDefaultStations(now);
+}
+
 export async function startFakeHubeau(options: FakeHubeauOptions): Promise<FakeHubeau> {
   const { port, clock, recordedDataDirectory } = options;
-  const stations = recordedDataDirectory
-    ? loadRecordedStations(recordedDataDirectory, clock.getTime())
-    : createDefaultStations(clock.getTime());
+  const stations = loadFakeStations(recordedDataDirectory, clock.getTime());
   const state: FakeHubeauState = { stations, outage: null, requestCount: 0 };
 
   function requireStation(stationCode: string): FakeStation {

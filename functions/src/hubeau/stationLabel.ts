@@ -15,7 +15,9 @@ const SUFFIX_SEPARATOR = new RegExp(` - ${OUTSIDE_BRACKETS}`);
 /** Greedy, because a river's name can contain a preposition: "Le canal de Nantes à Brest". */
 const RIVER_AND_LOCATION = new RegExp(`^(?:(.*) )?(à|au|aux|en) ${OUTSIDE_BRACKETS}(.+)$`);
 const ADDITIONAL_TOWNS = / et (?:à|au|aux) [^[\]]+/g;
-const BRACKETED_TEXT = /\[([^\]]*)\]/g;
+
+/** A nested pair always ends its parent: "[Le canal de Corbère [sortie du barrage]]". */
+const BRACKETED_TEXT = /\[([^[\]]*)[^\]]*\]+/g;
 
 /** "au Mans" stands for "à Le Mans". */
 const CONTRACTED_ARTICLES: Record<string, string> = { au: "Le ", aux: "Les " };

@@ -14,6 +14,7 @@ it.each([
   ["La Valserine à Chézery-Forens [Chézery]", "La Valserine", "Chézery-Forens"],
   ["La Seine à Alfortville - Barrage de Port à l'Anglais", "La Seine", "Alfortville"],
   ["[La Gironde] au Verdon-sur-Mer", "La Gironde", "Le Verdon-sur-Mer"],
+  ["[Le vallon de Fraissinet [source]] à Ascros", "Le vallon de Fraissinet", "Ascros"],
   ["L'Argens aux Arcs - RN 7", "L'Argens", "Les Arcs"],
   ["la Vie à la Chapelle-Palluau", "La Vie", "La Chapelle-Palluau"],
   ["Le Rhin en Allemagne [Maxau]", "Le Rhin", "Allemagne · Maxau"],
