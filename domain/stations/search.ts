@@ -32,7 +32,8 @@ export function buildSearchIndex(stations: Station[]): SearchIndex {
       return {
         station,
         riverKey: buildKey([...riverTerms].sort()),
-        searchKey: buildKey([...riverTerms, ...otherTerms]),
+        // The two spaces after the river sort "Sèvre" before "Sèvre Niortaise".
+        searchKey: buildKey(riverTerms) + buildKey(otherTerms),
       };
     })
     .sort((first, second) => (first.searchKey < second.searchKey ? -1 : 1));

@@ -1,6 +1,7 @@
+import { STATION_CODES } from "@/dev/hubeau/stationCodes";
 import type { Scenario } from "@/dev/screenshots/Scenario";
 
-const AIN_PATH = "/station/V271201001";
+const AIN_PATH = `/station/${STATION_CODES.ain}`;
 
 export const stationScenarios: Record<string, Scenario> = {
   async "stations-list"({
@@ -48,5 +49,29 @@ export const stationScenarios: Record<string, Scenario> = {
     await page.mouse.down();
     await page.mouse.move(190, 420, { steps: 6 });
     await saveScreenshot("cursor");
+    await page.mouse.up();
+    await openApp(`/station/${STATION_CODES.heightOnly}`);
+    await saveScreenshot("height-only");
+    await openApp(`/station/${STATION_CODES.stale}`);
+    await saveScreenshot("stale");
+    await openApp(`/station/${STATION_CODES.stopped}`);
+    await saveScreenshot("no-reading");
+  },
+
+  async "stations-premium"({ messages, createUser, openApp, pressControl, setOffline, saveScreenshot }) {
+    await openApp(AIN_PATH, await createUser("premium"));
+    await saveScreenshot();
+    await pressControl(messages.stations.range["30d"]);
+    await saveScreenshot("30d");
+    await setOffline(true);
+    await pressControl(messages.stations.range["7d"]);
+    await saveScreenshot("offline");
+  },
+
+  async "not-found"({ openApp, saveScreenshot }) {
+    await openApp("/station/X000000000");
+    await saveScreenshot("station");
+    await openApp("/unknown");
+    await saveScreenshot("page");
   },
 };
