@@ -62,9 +62,10 @@ function createAppProject(displayName, platform, testRegex) {
 module.exports = {
   testTimeout: 90_000,
   projects: [
-    createNodeProject("unit", "/test/(?!functions/|recorded/|rules/).*\\.test\\.ts$"),
+    createNodeProject("unit", "/test/(?!browser/|functions/|recorded/|rules/).*\\.test\\.ts$"),
     createNodeProject("server", "/test/(functions|rules)/.*\\.test\\.ts$"),
     createNodeProject("recorded", "/test/recorded/.*\\.test\\.ts$"),
+    createNodeProject("browser", "/test/browser/.*\\.test\\.ts$"),
     createAppProject("ios", "ios", "/test/(?!acceptance/).*\\.test\\.tsx$"),
     createAppProject("android", "android", "/test/(?!acceptance/).*\\.test\\.tsx$"),
     createAppProject("acceptance", "ios", "/test/acceptance/.*\\.test\\.tsx$"),

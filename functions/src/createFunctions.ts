@@ -42,5 +42,5 @@ export function createFunctions(services: ServerServices): Callables<Api> {
     ...createSosFunctions(services),
     ...createStationFunctions(services),
     ...createWeatherFunctions(services),
-  } as object as Callables<Api>;
+  };
 }

@@ -7,8 +7,14 @@ const HOUR_MS = 3_600_000;
 const BOUNDS = { right: 240, top: 0, bottom: 100 };
 
 function buildLayout(valuesByHour) {
-  const points = Object.entries(valuesByHour).map(([hour, value]) => ({ time: Number(hour) * HOUR_MS, value }));
-  return buildChartLayout({ points, quantity: "flow", startTime: 0, endTime: 24 * HOUR_MS }, BOUNDS);
+  const points = Object.entries(valuesByHour).map(([hour, value]) => ({
+    time: Number(hour) * HOUR_MS,
+    value,
+  }));
+  return buildChartLayout(
+    { points, quantity: "flow", startTime: 0, endTime: 24 * HOUR_MS },
+    BOUNDS,
+  );
 }
 
 it("has no layout without points", () => {
@@ -34,7 +40,10 @@ it("draws a 5% change in about a tenth of the height", () => {
 });
 
 it("keeps every point inside the plot", () => {
-  const flows = fc.array(fc.integer({ min: -5_000, max: 5_000_000 }).map((litres) => litres / 1000), { minLength: 1 });
+  const flows = fc.array(
+    fc.integer({ min: -5_000, max: 5_000_000 }).map((litres) => litres / 1000),
+    { minLength: 1 },
+  );
 
   fc.assert(
     fc.property(flows, (values) => {
@@ -51,13 +60,17 @@ it("chooses round value ticks", () => {
 
 it("covers any value range with three or four ticks", () => {
   fc.assert(
-    fc.property(fc.integer({ min: -5_000, max: 5_000_000 }), fc.integer({ min: 20, max: 9_000_000 }), (min, span) => {
-      const { ticks } = buildValueAxis(min / 1000, (min + span) / 1000);
+    fc.property(
+      fc.integer({ min: -5_000, max: 5_000_000 }),
+      fc.integer({ min: 20, max: 9_000_000 }),
+      (min, span) => {
+        const { ticks } = buildValueAxis(min / 1000, (min + span) / 1000);
 
-      expect([3, 4]).toContain(ticks.length);
-      expect(Math.round(ticks[0] * 1000)).toBeLessThanOrEqual(min);
-      expect(Math.round(ticks.at(-1) * 1000)).toBeGreaterThanOrEqual(min + span);
-    }),
+        expect([3, 4]).toContain(ticks.length);
+        expect(Math.round(ticks[0] * 1000)).toBeLessThanOrEqual(min);
+        expect(Math.round(ticks.at(-1) * 1000)).toBeGreaterThanOrEqual(min + span);
+      },
+    ),
   );
 });
 

@@ -36,7 +36,10 @@ it.each([
 
 it("uses the same placeholders in French and English", () => {
   const listPlaceholders = (messages) =>
-    mapValues(flattenObject(messages), (text) => new Set(JSON.stringify(text).match(/{{(?!count)\w+}}/g)));
+    mapValues(
+      flattenObject(messages),
+      (text) => new Set(JSON.stringify(text).match(/{{(?!count)\w+}}/g)),
+    );
 
   expect(listPlaceholders(resources.fr)).toEqual(listPlaceholders(resources.en));
 });

@@ -3,8 +3,29 @@ import { readFileSync } from "node:fs";
 import { initializeTestEnvironment, type RulesTestEnvironment } from "@firebase/rules-unit-testing";
 import { setLogLevel } from "firebase/firestore";
 
-const ROOT_COLLECTIONS = ["backfills", "deletions", "departmentContacts", "distressAlerts", "rateLimits", "signInCodes", "snapshots", "stations"];
-const USER_COLLECTIONS = ["alertEvents", "alertRules", "catches", "counters", "exitPoints", "favourites", "photos", "presence", "rateLimits", "reports", "subscriptions"];
+const ROOT_COLLECTIONS = [
+  "backfills",
+  "deletions",
+  "departmentContacts",
+  "distressAlerts",
+  "rateLimits",
+  "signInCodes",
+  "snapshots",
+  "stations",
+];
+const USER_COLLECTIONS = [
+  "alertEvents",
+  "alertRules",
+  "catches",
+  "counters",
+  "exitPoints",
+  "favourites",
+  "photos",
+  "presence",
+  "rateLimits",
+  "reports",
+  "subscriptions",
+];
 const DOCUMENT_PATHS = [
   ...ROOT_COLLECTIONS.map((name) => `${name}/document`),
   "stations/document/days/document",

@@ -58,7 +58,14 @@ export const stationScenarios: Record<string, Scenario> = {
     await saveScreenshot("no-reading");
   },
 
-  async "stations-premium"({ messages, createUser, openApp, pressControl, setOffline, saveScreenshot }) {
+  async "stations-premium"({
+    messages,
+    createUser,
+    openApp,
+    pressControl,
+    setOffline,
+    saveScreenshot,
+  }) {
     await openApp(AIN_PATH, await createUser("premium"));
     await saveScreenshot();
     await pressControl(messages.stations.range["30d"]);

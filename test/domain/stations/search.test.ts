@@ -13,7 +13,15 @@ const STATIONS = [
   ["V271201001", "L'Ain", "Pont-d'Ain"],
   ["Y000000001", "Le Lez", "Montpellier"],
   ["H000000001", "Le Grand Morin", "Pommeuse"],
-].map(([code, river, name]) => ({ code, river, name, departmentCode: "01", lat: 0, lon: 0, active: true }));
+].map(([code, river, name]) => ({
+  code,
+  river,
+  name,
+  departmentCode: "01",
+  lat: 0,
+  lon: 0,
+  active: true,
+}));
 
 const index = buildSearchIndex(STATIONS);
 
