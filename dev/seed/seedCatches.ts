@@ -1,4 +1,93 @@
-import type { DevContext } from "@/dev/backend/DevContext";
-import type { TestUser } from "@/dev/seed/users";
+import { randomUUID } from "node:crypto";
 
-export async function seedCatches(_context: DevContext, _user: TestUser): Promise<void> {}
+import { set, subDays } from "date-fns";
+
+import type { DevContext } from "@/dev/backend/DevContext";
+import { STATION_CODES } from "@/dev/hubeau/stationCodes";
+import { type SamplePhotoName, uploadSamplePhoto } from "@/dev/seed/samplePhotos";
+import type { TestUser } from "@/dev/seed/users";
+import type { CatchInput } from "@/domain/catches/catch";
+
+type SampleCatch = Pick<
+  CatchInput,
+  "lat" | "lengthCm" | "lon" | "species" | "stationCode" | "weightG"
+> & {
+  ageDays: number;
+  hours: number;
+  note?: string;
+  photoNames?: SamplePhotoName[];
+};
+
+const AIN = { stationCode: STATION_CODES.ain, lat: 46.0412, lon: 5.3268 };
+const ALBARINE = { stationCode: "V292401001", lat: 45.9466, lon: 5.4351 };
+const SAONE = { stationCode: STATION_CODES.heightOnly, lat: 45.9381, lon: 4.7702 };
+
+const SAMPLE_CATCHES: SampleCatch[] = [
+  {
+    ...AIN,
+    species: "Truite fario",
+    lengthCm: 42,
+    weightG: 810,
+    ageDays: 1,
+    hours: 7,
+    note: "En nymphe à vue, en queue de radier. Remise à l'eau.",
+    photoNames: ["trout", "trout"],
+  },
+  {
+    ...ALBARINE,
+    species: "Ombre commun",
+    lengthCm: 36,
+    weightG: null,
+    ageDays: 2,
+    hours: 17,
+    photoNames: ["grayling"],
+  },
+  {
+    ...SAONE,
+    species: "Brochet",
+    lengthCm: 71,
+    weightG: 2650,
+    ageDays: 5,
+    hours: 9,
+    photoNames: ["pike"],
+  },
+  {
+    ...AIN,
+    lat: 46.0563,
+    lon: 5.3614,
+    species: "Chevesne",
+    lengthCm: 47.5,
+    weightG: null,
+    ageDays: 19,
+    hours: 14,
+  },
+  {
+    ...SAONE,
+    lon: 4.7781,
+    species: "Perche",
+    lengthCm: 31,
+    weightG: 420,
+    ageDays: 45,
+    hours: 16,
+    photoNames: ["perch"],
+  },
+];
+
+export async function seedCatches({ services }: DevContext, user: TestUser): Promise<void> {
+  const now = services.clock.getTime();
+  for (const { ageDays, hours, note = null, photoNames = [], ...fields } of SAMPLE_CATCHES) {
+    await user.call("saveCatch", {
+      ...fields,
+      id: randomUUID(),
+      note,
+      photoIds: await Promise.all(photoNames.map((name) => uploadSamplePhoto(user, name))),
+      caughtAt: set(subDays(now, ageDays), {
+        hours,
+        minutes: 15,
+        seconds: 0,
+        milliseconds: 0,
+      }).getTime(),
+      editedAt: now,
+    });
+  }
+}

@@ -68,6 +68,12 @@ export default function RootLayout(): ReactNode {
           name="exit-point"
           options={{ ...SHEET_OPTIONS, sheetAllowedDetents: [0.55, 1] }}
         />
+        <Stack.Screen name="catch/new" options={MODAL_OPTIONS} />
+        <Stack.Screen name="catch/[id]/edit" options={MODAL_OPTIONS} />
+        <Stack.Screen
+          name="catch/export"
+          options={{ ...SHEET_OPTIONS, sheetAllowedDetents: [0.55, 1] }}
+        />
       </Stack>
       <ToastHost />
     </NavigationTheme>

@@ -27,6 +27,7 @@ export async function syncCatchLog(call: CallFunction, log = EMPTY_CATCH_LOG): P
   const { changes, revision, hasMore } = await call("listCatchChanges", {
     afterRevision: log.revision,
   });
+  if (changes.length === 0) return log;
   const updatedLog = { revision, catches: applyCatchChanges(log.catches, changes) };
   return hasMore ? syncCatchLog(call, updatedLog) : updatedLog;
 }

@@ -12,11 +12,12 @@ type Props = {
   url: string | null;
   /** Read by screen readers. Without it the photo is decorative. */
   label?: string;
+  contentFit?: "cover" | "contain";
   style: StyleProp<ViewStyle>;
 };
 
 /** Fills its frame with a photo. An icon shows while the photo loads, and if it cannot. */
-export function PhotoImage({ id, url, label, style }: Props): ReactNode {
+export function PhotoImage({ id, url, label, contentFit = "cover", style }: Props): ReactNode {
   const styles = useStyles();
   const { photos } = useServices();
   return (
@@ -25,6 +26,7 @@ export function PhotoImage({ id, url, label, style }: Props): ReactNode {
       <Image
         source={url ?? photos.getPhotoUri(id)}
         recyclingKey={id}
+        contentFit={contentFit}
         accessible={label !== undefined}
         accessibilityLabel={label}
         style={StyleSheet.absoluteFill}

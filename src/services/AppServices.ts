@@ -7,11 +7,13 @@ import type { DateTimePickerProps, Dialogs } from "@/services/dialogs/Dialogs";
 import type { MapViewProps } from "@/services/map/MapViewProps";
 import type { PhotoService } from "@/services/photos/PhotoService";
 import type { Push } from "@/services/push/Push";
+import type { Sharing } from "@/services/sharing/Sharing";
 
 /** The services that need native code. */
 export type DeviceServices = {
   dialogs: Dialogs;
   photos: PhotoService;
+  sharing: Sharing;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Null in a build without a Mapbox token. */
   MapView: ComponentType<MapViewProps> | null;

@@ -1,5 +1,1 @@
-import type { ReactNode } from "react";
-
-export default function CatchesRoute(): ReactNode {
-  return null;
-}
+export { CatchLogScreen as default } from "@/catches/components/CatchLogScreen";

@@ -1,3 +1,189 @@
-export const en = {};
+export const en = {
+  add: "Add a catch",
+  lapsed:
+    "Your Premium has ended. You can view and export your catches, but not add or change any.",
+  gate: {
+    title: "Keep a log of your catches",
+    message:
+      "With Premium, each catch keeps its photos, its place on the IGN map and the river's flow at the time.",
+  },
+  empty: {
+    title: "Log your first catch",
+    message: "Amont adds the river's flow at the time, so you learn which water fishes best.",
+    action: "Log a catch",
+  },
+  notFound: {
+    title: "Catch not found",
+    message: "This catch is no longer in your log.",
+    action: "Go to the catch log",
+  },
+  totals: { year: "This year", species: "Species", longest: "Longest" },
+  detail: { title: "Catch" },
+  conditions: {
+    title: "Conditions at {{time}}",
+    flow: "Flow",
+    height: "Height",
+    noStation: "No station was chosen for this catch, so it has no flow.",
+    noReading: "No reading is available within an hour of this catch.",
+    queued: "The conditions will be added once this catch is sent.",
+    awaited:
+      "The station hasn't published a reading for this time yet. Amont adds it when it arrives.",
+  },
+  deletion: {
+    action: "Delete this catch",
+    title: "Delete this catch?",
+    message: "The catch and its photos will be deleted for good.",
+  },
+  form: {
+    newTitle: "New catch",
+    editTitle: "Edit catch",
+    species: "Species",
+    speciesPlaceholder: "Type or choose a species",
+    speciesError: "Enter a species",
+    lengthCm: "Length",
+    lengthError: "Enter 1 to {{max}} cm",
+    weightG: "Weight",
+    weightError: "Enter whole grams, up to {{maxKg}} kg",
+    caughtAt: "Date and time",
+    date: "Date",
+    time: "Time",
+    timeError: "This time is in the future. Choose an earlier one.",
+    position: "Place",
+    note: "Note",
+    notePlaceholder: "Lure, water colour, released…",
+    noteError: "Keep the note to {{max}} characters",
+    check: "To save, check: {{fields}}",
+  },
+  photos: {
+    title: "Photos · {{number}}/{{max}}",
+    camera: "Camera",
+    library: "Library",
+    remove: "Remove photo {{number}}",
+    position: "Photo {{number}} of {{total}}",
+  },
+  position: {
+    marker: "Place of the catch",
+    locating: "Finding your position…",
+    notFound: "Your position couldn't be found. You can place the pin by hand.",
+    denied: "Allow location to fill in the place automatically, or place the pin by hand.",
+    approximate: "Your position is only known to within {{distance}}. Check the pin.",
+    required: "Place the pin to save this catch.",
+    place: "Place the pin",
+    move: "Move the pin",
+    hint: "Tap the map where you caught the fish.",
+    confirm: "Use this place",
+  },
+  station: {
+    title: "Station",
+    none: "No station",
+    hint: "Choose a station on the river you fished: the nearest may be on another one.",
+    needsPosition: "The nearest stations appear once the catch has a place.",
+    unavailable: "The stations aren't loaded yet. You can save now and choose one later.",
+  },
+  export: {
+    title: "Export",
+    all: "Whole log",
+    count_one: "{{count}} catch",
+    count_other: "{{count}} catches",
+    fileName: "amont-catches",
+    note: "A CSV file for French Excel, to send to your club. It names the river and the station, but not your exact spots.",
+    failed: "The file couldn't be shared. Check that your phone has free space and try again.",
+  },
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+  add: "Ajouter une prise",
+  lapsed:
+    "Votre abonnement Premium a pris fin. Vous pouvez seulement consulter et exporter vos prises.",
+  gate: {
+    title: "Tenez votre carnet de prises",
+    message:
+      "Avec Premium, chaque prise garde ses photos, son lieu sur la carte IGN et le débit du moment.",
+  },
+  empty: {
+    title: "Notez votre première prise",
+    message:
+      "Amont ajoute le débit du moment, pour savoir à quel niveau la rivière pêche le mieux.",
+    action: "Noter une prise",
+  },
+  notFound: {
+    title: "Prise introuvable",
+    message: "Cette prise n'est plus dans votre carnet.",
+    action: "Voir le carnet",
+  },
+  totals: { year: "En {{year}}", species: "Espèces", longest: "Record" },
+  detail: { title: "Prise" },
+  conditions: {
+    title: "Conditions à {{time}}",
+    flow: "Débit",
+    height: "Hauteur",
+    noStation: "Aucune station n'a été choisie pour cette prise\u00a0: elle n'a donc pas de débit.",
+    noReading: "Aucune mesure n'est disponible à moins d'une heure de cette prise.",
+    queued: "Les conditions seront ajoutées après l'envoi de cette prise.",
+    awaited:
+      "La station n'a pas encore publié de mesure pour cette heure. Amont l'ajoutera dès son arrivée.",
+  },
+  deletion: {
+    action: "Supprimer cette prise",
+    title: "Supprimer cette prise\u00a0?",
+    message: "La prise et ses photos seront supprimées définitivement.",
+  },
+  form: {
+    newTitle: "Nouvelle prise",
+    editTitle: "Modifier la prise",
+    species: "Espèce",
+    speciesPlaceholder: "Saisissez ou choisissez",
+    speciesError: "Indiquez une espèce",
+    lengthCm: "Longueur",
+    lengthError: "Entre 1 et {{max}}\u00a0cm",
+    weightG: "Poids",
+    weightError: "En grammes entiers, jusqu'à {{maxKg}}\u00a0kg",
+    caughtAt: "Date et heure",
+    date: "Date",
+    time: "Heure",
+    timeError: "Cette heure n'est pas encore passée. Choisissez-en une autre.",
+    position: "Lieu",
+    note: "Note",
+    notePlaceholder: "Leurre, couleur de l'eau, remise à l'eau…",
+    noteError: "La note est limitée à {{max}} caractères",
+    check: "À vérifier\u00a0: {{fields}}",
+  },
+  photos: {
+    title: "Photos · {{number}}/{{max}}",
+    camera: "Photo",
+    library: "Galerie",
+    remove: "Retirer la photo {{number}}",
+    position: "Photo {{number}} sur {{total}}",
+  },
+  position: {
+    marker: "Lieu de la prise",
+    locating: "Recherche de votre position…",
+    notFound: "Votre position est introuvable. Vous pouvez placer le repère à la main.",
+    denied:
+      "Autorisez la localisation pour remplir le lieu automatiquement, ou placez le repère à la main.",
+    approximate: "Votre position n'est connue qu'à {{distance}} près. Vérifiez le repère.",
+    required: "Placez le repère pour enregistrer cette prise.",
+    place: "Placer le repère",
+    move: "Déplacer le repère",
+    hint: "Touchez la carte à l'endroit de la prise.",
+    confirm: "Choisir ce lieu",
+  },
+  station: {
+    title: "Station",
+    none: "Aucune station",
+    hint: "Choisissez une station sur la rivière pêchée\u00a0: la plus proche peut être sur une autre.",
+    needsPosition: "Les stations les plus proches s'affichent une fois le lieu indiqué.",
+    unavailable:
+      "Les stations ne sont pas encore chargées. Vous pouvez enregistrer et en choisir une plus tard.",
+  },
+  export: {
+    title: "Exporter",
+    all: "Tout le carnet",
+    count_one: "{{count}} prise",
+    count_other: "{{count}} prises",
+    fileName: "amont-prises",
+    note: "Un fichier CSV pour Excel, à envoyer à votre club ou à votre AAPPMA. Il cite la rivière et la station, mais pas vos coins exacts.",
+    failed:
+      "Le fichier n'a pas pu être partagé. Vérifiez qu'il reste de l'espace sur le téléphone et réessayez.",
+  },
+};

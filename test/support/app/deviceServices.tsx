@@ -8,6 +8,7 @@ export function createDeviceServices() {
   return {
     dialogs: { requestConfirmation: jest.fn(async (_confirmation) => true) },
     photos: createFakePhotoService(),
+    sharing: { shareCsvFile: jest.fn(async (_fileName: string, _csv: string) => undefined) },
     DateTimePicker: ({ label, ...props }) => <View accessible aria-label={label} {...props} />,
     MapView: FakeMapView,
   };

@@ -30,6 +30,11 @@ const DEFAULT_HANDLERS: Handlers = {
   listReceivedDistressAlerts: () => [],
   getStationHistory: ({ range }) => buildHistory(range),
   getStations: () => [AIN, SAONE, SEINE],
+  listCatchChanges: ({ afterRevision }) => ({
+    changes: [],
+    revision: afterRevision,
+    hasMore: false,
+  }),
   getStationWeather: () => null,
   listExitPoints: () => [],
   listAlertEvents: () => ({ events: [], nextCursor: null }),

@@ -1,0 +1,1 @@
+export { CatchFormScreen as default } from "@/catches/components/form/CatchFormScreen";
