@@ -9,16 +9,12 @@ function renderSheet(options: Parameters<typeof renderApp>[0] = {}) {
   return renderApp({ path: "/sos", status: "premium", ...options });
 }
 
-async function pressButton(name: string | RegExp) {
+async function pressButton(name: string) {
   fireEvent.press(await screen.findByRole("button", { name }));
 }
 
-function openConfirmation() {
-  return pressButton(/Sends your position/);
-}
-
 async function sendAlert(message = "") {
-  await openConfirmation();
+  await pressButton("Alert nearby users");
   fireEvent.changeText(await screen.findByLabelText("Message (optional)"), message);
   await pressButton("Send alert");
 }
@@ -76,15 +72,16 @@ describe("position", () => {
     await renderSheet({ location: { permission: "denied" } });
 
     expect(await screen.findByRole("button", { name: "Open settings" })).toBeVisible();
-    expect(screen.queryByRole("button", { name: /Alert nearby users/ })).toBeNull();
+    expect(screen.getByRole("button", { name: "Alert nearby users" })).toBeDisabled();
   });
 });
 
 describe("sending", () => {
   it("opens the Paywall for a free user", async () => {
     const app = await renderSheet({ status: "free" });
+    await screen.findByText(/^Needs Premium/);
 
-    await pressButton(/Needs Premium/);
+    await pressButton("Alert nearby users");
 
     expect(app.getPathname()).toBe("/paywall");
   });
@@ -106,7 +103,7 @@ describe("sending", () => {
 
   it("sends one request for a double tap", async () => {
     const app = await renderSheet({ handlers: { sendDistressAlert: () => new Promise(() => {}) } });
-    await openConfirmation();
+    await pressButton("Alert nearby users");
     const sendButton = await screen.findByRole("button", { name: "Send alert" });
 
     fireEvent.press(sendButton);
@@ -159,7 +156,7 @@ describe("active alert", () => {
 
     await app.restartApp({ path: "/map", isOnline: false });
 
-    expect(await screen.findByRole("button", { name: "SOS, Alert: 2 notified" })).toBeVisible();
+    expect(await screen.findByRole("button", { name: "SOS, 2 notified" })).toBeVisible();
   });
 
   it("can be cancelled after a lapse", async () => {

@@ -4,6 +4,7 @@ import { DEV_POSITION } from "@/dev/backend/config";
 import type { Driver, Scenario } from "@/dev/screenshots/Scenario";
 import { createVisibleUser, offsetPosition } from "@/dev/seed/nearbyUsers";
 import type { Position } from "@/domain/geo/position";
+import { getUserRef } from "@/functions/firestore/users";
 import { getDistressRef } from "@/functions/sos/distressStore";
 
 let scenarioCount = 0;
@@ -31,6 +32,8 @@ export const sosScenarios: Record<string, Scenario> = {
   async "sos-signed-out"({ openApp, saveScreenshot }) {
     await openApp("/sos");
     await saveScreenshot();
+    await openApp(`/distress/${randomUUID()}`);
+    await saveScreenshot("distress");
   },
 
   async "sos-location"(driver) {
@@ -45,8 +48,8 @@ export const sosScenarios: Record<string, Scenario> = {
   async "sos-alert"(driver) {
     const { backend, messages, pressControl, saveScreenshot, waitForText } = driver;
     const position = await moveToUnusedPosition(driver);
-    const helper = await createVisibleUser(backend.services, position);
-    await createVisibleUser(backend.services, position);
+    const helper = await createVisibleUser(backend.services, offsetPosition(position, 2_400, 15));
+    await createVisibleUser(backend.services, offsetPosition(position, 3_400, 200));
     await openSheetAsPremium(driver);
     await saveScreenshot("idle");
     await pressControl(messages.sos.form.open);
@@ -69,7 +72,7 @@ export const sosScenarios: Record<string, Scenario> = {
 
   async "sos-failure"(driver) {
     const { messages, pressControl, saveScreenshot, setOffline, waitForText } = driver;
-    await moveToUnusedPosition(driver);
+    const position = await moveToUnusedPosition(driver);
     await openSheetAsPremium(driver);
     await setOffline(true);
     await sendAlert(driver);
@@ -79,6 +82,11 @@ export const sosScenarios: Record<string, Scenario> = {
     await pressControl(messages.common.actions.retry);
     await waitForText(messages.sos.status.nobodyNearby.title);
     await saveScreenshot("nobody-nearby");
+    const recipient = await createVisibleUser(driver.backend.services, position);
+    await getUserRef(recipient.id).update({ pushToken: null });
+    await pressControl(messages.common.actions.retry);
+    await waitForText(messages.sos.status.notNotified.title);
+    await saveScreenshot("not-notified");
     await driver.stallFunction("sendDistressAlert");
     await pressControl(messages.common.actions.retry);
     await saveScreenshot("sending");

@@ -17,15 +17,18 @@ export function useVisibility(): Visibility {
   const setAccount = useSetAccount();
   const notifications = useNotificationPermission();
 
+  /** A visible user receives distress alerts, which need the notification permission. */
+  function explainDistressAlerts(): void {
+    showToast(t(notifications.status === "denied" ? "turnedOnWithoutPush" : "turnedOn"));
+    if (notifications.status === "undetermined") void notifications.requestPermission();
+  }
+
   const mutation = useMutation({
     mutationFn: (visibleToOthers: boolean) => backend.call("setVisibility", { visibleToOthers }),
     onSuccess(_output, visibleToOthers) {
       if (account) setAccount({ ...account, visibleToOthers });
-      showToast(t(visibleToOthers ? "turnedOn" : "turnedOff"));
-      // A visible user receives distress alerts, which arrive as notifications.
-      if (visibleToOthers && notifications.status === "undetermined") {
-        void notifications.requestPermission();
-      }
+      if (visibleToOthers) explainDistressAlerts();
+      else showToast(t("turnedOff"));
     },
     onError(error, visibleToOthers) {
       const reason = getErrorMessage(error);

@@ -5,7 +5,7 @@ import { useFormatters } from "@/i18n/useFormatters";
 import { CancelAlertButton } from "@/sos/components/CancelAlertButton";
 import { OutdatedBanner } from "@/sos/components/OutdatedBanner";
 import { SentAlertCard } from "@/sos/components/SentAlertCard";
-import { StartAlertRow } from "@/sos/components/StartAlertRow";
+import { StartAlertCard } from "@/sos/components/StartAlertCard";
 import { UndeliveredAlertCard } from "@/sos/components/UndeliveredAlertCard";
 import type { SendAlert } from "@/sos/hooks/useSendAlert";
 import type { SentAlertState } from "@/sos/hooks/useSentAlert";
@@ -23,7 +23,7 @@ export function AlertSection({ state, outdatedSince, onStart, onRetry }: Props):
 
   switch (state.status) {
     case "idle":
-      return <StartAlertRow onStart={onStart} />;
+      return <StartAlertCard onStart={onStart} />;
     case "locating":
     case "sending":
       return <UndeliveredAlertCard status={state.status} />;
@@ -65,7 +65,7 @@ export function AlertSection({ state, outdatedSince, onStart, onRetry }: Props):
             tone={state.status === "expired" ? "warning" : "neutral"}
             message={t(`ended.${state.status}`, { time: formatTime(state.alert.createdAt) })}
           />
-          <StartAlertRow onStart={onStart} />
+          <StartAlertCard onStart={onStart} />
         </>
       );
   }

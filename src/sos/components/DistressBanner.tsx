@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getCompassPoint, getDistanceMetres, type Position } from "@/domain/geo/position";
+import type { Position } from "@/domain/geo/position";
 import type { ActiveDistressAlert } from "@/domain/sos/distressAlert";
 import { useFormatters } from "@/i18n/useFormatters";
 import { SosBadge } from "@/sos/components/SosBadge";
@@ -19,20 +19,15 @@ const MAX_ROW_COUNT = 2;
 
 /** Lists the newest active alerts sent to the user, with their distance from `position`. */
 export function DistressBanner({ position }: { position: Position | null }): ReactNode {
-  const { t } = useTranslation(["distress", "common"]);
-  const { formatAge, formatDistance } = useFormatters();
+  const { t } = useTranslation("distress");
+  const { formatAge, formatDirection } = useFormatters();
   const now = useNow();
   const { alerts } = useReceivedAlerts();
   if (alerts.length === 0) return null;
 
-  function formatOffset(origin: Position, destination: Position): string {
-    const distance = formatDistance(getDistanceMetres(origin, destination));
-    return `${distance} ${t(`common:compass.${getCompassPoint(origin, destination)}`)}`;
-  }
-
   function formatSubtitle(alert: ActiveDistressAlert): string {
-    const offset = position && formatOffset(position, alert.position);
-    return compact([offset, formatAge(alert.createdAt, now)]).join(" · ");
+    const direction = position && formatDirection(position, alert.position);
+    return compact([direction, formatAge(alert.createdAt, now)]).join(" · ");
   }
 
   return (

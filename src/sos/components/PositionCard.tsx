@@ -9,11 +9,14 @@ import { useFormatters } from "@/i18n/useFormatters";
 import type { Fix } from "@/location/fix";
 import { FailureBanner } from "@/sos/components/FailureBanner";
 import { PositionReadout } from "@/sos/components/PositionReadout";
-import { COORDINATE_DECIMAL_COUNT, usePositionText } from "@/sos/hooks/usePositionText";
+import { usePositionText } from "@/sos/hooks/usePositionText";
 import { Card } from "@/ui/content/Card";
 import { IconButton } from "@/ui/controls/IconButton";
 import { Banner } from "@/ui/feedback/Banner";
 import { useNow } from "@/ui/hooks/useNow";
+
+/** Five decimals of a degree are about 1 m. */
+const COORDINATE_DECIMAL_COUNT = 5;
 
 export function PositionCard({ fix }: { fix: Fix }): ReactNode {
   const { t } = useTranslation(["sos", "common"]);
