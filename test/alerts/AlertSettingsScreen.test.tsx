@@ -5,12 +5,12 @@ import { ApiError } from "@/domain/api/ApiError";
 import { en as errorMessages } from "@/i18n/messages/errors";
 import { renderAlerts } from "@/test/alerts/renderAlerts";
 import { buildLevelSettings, buildSettings } from "@/test/support/alerts";
-import { AIN, SAONE } from "@/test/support/app/sampleData";
+import { AIN, SAONE, SEINE } from "@/test/support/app/sampleData";
 
 const AIN_PATH = `/station/${AIN.code}/alert`;
 
 async function pressControl(role: "button" | "radio", name: string) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function typeValue(label: string, text: string) {
@@ -166,6 +166,12 @@ it("offers only a level alert on a height-only station, and says why", async () 
 
   expect(await screen.findByText(/measures height but not flow/)).toBeVisible();
   expect(screen.queryByRole("radio", { name: "Change" })).toBeNull();
+});
+
+it("warns that a stale reading cannot trigger an alert", async () => {
+  await renderAlerts(`/station/${SEINE.code}/alert`);
+
+  expect(await screen.findByText(/more than 2 hours old/)).toBeVisible();
 });
 
 it("disables the switch for a lapsed user", async () => {

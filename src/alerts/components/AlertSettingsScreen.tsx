@@ -13,7 +13,7 @@ import type { Station } from "@/domain/stations/station";
 import { useAccess } from "@/premium/hooks/useAccess";
 import { Note } from "@/ui/content/Note";
 import { Button } from "@/ui/controls/Button";
-import { ErrorBanner } from "@/ui/feedback/Banner";
+import { Banner, ErrorBanner } from "@/ui/feedback/Banner";
 import { ScrollScreen } from "@/ui/layout/ScrollScreen";
 
 type Props = { station: Station };
@@ -34,7 +34,11 @@ function AlertSettingsForm({ station }: Props): ReactNode {
 
   const footer = (
     <>
-      <ErrorBanner error={saveError} />
+      {form.submitCount > 0 && !form.isValid ? (
+        <Banner icon="alert-circle" tone="error" message={t("form.invalid")} />
+      ) : (
+        <ErrorBanner error={saveError} />
+      )}
       <Button label={t("common:actions.save")} isLoading={isSaving} onPress={form.submitForm} />
     </>
   );

@@ -2,7 +2,7 @@ import { format } from "date-fns";
 import { useFormikContext } from "formik";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { AlertFormValues } from "@/alerts/formValues";
 import { useServices } from "@/services/AppServices";
@@ -23,7 +23,6 @@ export function QuietHoursFields({ isDisabled }: { isDisabled: boolean }): React
   const { values, errors, setValues } = useFormikContext<AlertFormValues>();
   const { quietStart: start, quietEnd: end } = values;
   const hasQuietHours = start !== null && end !== null;
-  const hasPickers = hasQuietHours && !isDisabled;
   const error = errors.quietEnd ? t("error") : undefined;
   useAnnouncement(error);
 
@@ -45,8 +44,12 @@ export function QuietHoursFields({ isDisabled }: { isDisabled: boolean }): React
           />
         }
       />
-      {hasPickers && <TimeRow name="quietStart" label={t("start")} timeOfDay={start} />}
-      {hasPickers && <TimeRow name="quietEnd" label={t("end")} timeOfDay={end} />}
+      {hasQuietHours && !isDisabled && (
+        <View style={styles.fields}>
+          <TimeField name="quietStart" label={t("start")} timeOfDay={start} />
+          <TimeField name="quietEnd" label={t("end")} timeOfDay={end} />
+        </View>
+      )}
       {error !== undefined && (
         <Text variant="secondary" color="error" style={styles.error}>
           {error}
@@ -56,24 +59,35 @@ export function QuietHoursFields({ isDisabled }: { isDisabled: boolean }): React
   );
 }
 
-type TimeRowProps = { name: "quietStart" | "quietEnd"; label: string; timeOfDay: string };
+type TimeFieldProps = { name: "quietStart" | "quietEnd"; label: string; timeOfDay: string };
 
-function TimeRow({ name, label, timeOfDay }: TimeRowProps): ReactNode {
+function TimeField({ name, label, timeOfDay }: TimeFieldProps): ReactNode {
   const { DateTimePicker } = useServices();
   const { setFieldValue } = useFormikContext<AlertFormValues>();
   return (
-    <Row
-      title={label}
-      accessory={
-        <DateTimePicker
-          mode="time"
-          label={label}
-          value={new Date(`${PICKER_DAY}T${timeOfDay}:00`)}
-          onChange={(date) => setFieldValue(name, format(date, "HH:mm"))}
-        />
-      }
-    />
+    <View style={styles.field}>
+      <Text aria-hidden variant="secondary" color="textMuted">
+        {label}
+      </Text>
+      <DateTimePicker
+        mode="time"
+        label={label}
+        value={new Date(`${PICKER_DAY}T${timeOfDay}:00`)}
+        onChange={(date) => setFieldValue(name, format(date, "HH:mm"))}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ error: { paddingHorizontal: 16, paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  fields: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
+  field: { flexDirection: "row", alignItems: "center", gap: 8 },
+  error: { paddingHorizontal: 16, paddingVertical: 12 },
+});

@@ -52,6 +52,7 @@ export function ValueInput({
       editable={!isDisabled}
       keyboardType={isSigned ? SIGNED_KEYBOARD_TYPE : "decimal-pad"}
       returnKeyType="done"
+      autoCorrect={false}
       selectTextOnFocus
       maxLength={7}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
