@@ -9,5 +9,6 @@ export const browserServices: DeviceServices = {
   photos: browserPhotoService,
   sharing: browserSharing,
   DateTimePicker: BrowserDateTimePicker,
-  MapView: MapLibreView,
+  // `?withoutMap` previews a build without a Mapbox token.
+  MapView: new URLSearchParams(location.search).has("withoutMap") ? null : MapLibreView,
 };

@@ -35,6 +35,8 @@ export type Formatters = {
 };
 
 const DATE_LOCALES = { fr, en: enGB };
+/** Over a shorter distance, a bearing is only GPS error. */
+const MIN_BEARING_DISTANCE_METRES = 10;
 
 export function createFormatters(language: Language): Formatters {
   const t = i18n.getFixedT(language);
@@ -69,7 +71,9 @@ export function createFormatters(language: Language): Formatters {
   }
 
   function formatDirection(origin: Position, destination: Position): string {
-    const distance = formatDistance(getDistanceMetres(origin, destination));
+    const metres = getDistanceMetres(origin, destination);
+    const distance = formatDistance(metres);
+    if (metres < MIN_BEARING_DISTANCE_METRES) return distance;
     return `${distance}\u00a0${t(`compass.${getCompassPoint(origin, destination)}`)}`;
   }
 

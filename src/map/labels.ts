@@ -3,7 +3,7 @@ import { getScreenOffset, type Size } from "@/map/projection";
 import type { MapCamera } from "@/services/map/MapViewProps";
 
 /** The room that one label takes, in points. */
-export const LABEL_SIZE: Size = { width: 160, height: 44 };
+export const LABEL_SIZE: Size = { width: 180, height: 44 };
 
 /**
  * Returns the labels that are on screen and overlap no earlier one. The screen's area bounds their

@@ -35,7 +35,8 @@ export function ExitPointForm({ id, position, savedLabel, children }: Props): Re
     initialValues: { label: savedLabel ?? "" },
     enableReinitialize: true,
     validationSchema: formSchema,
-    onSubmit: async ({ label }) => saving.mutate(label),
+    onSubmit: ({ label }, { setSubmitting }) =>
+      saving.mutate(label, { onError: () => setSubmitting(false) }),
   });
   const disableGuard = useUnsavedChangesGuard(form.dirty);
 
@@ -75,7 +76,7 @@ export function ExitPointForm({ id, position, savedLabel, children }: Props): Re
       <Button
         label={t("common:actions.save")}
         onPress={form.handleSubmit}
-        isLoading={saving.isPending || saving.isSuccess}
+        isLoading={form.isSubmitting || saving.isSuccess}
         isDisabled={position === null}
       />
       {savedLabel !== undefined && (

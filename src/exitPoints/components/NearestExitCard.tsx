@@ -8,7 +8,6 @@ import type { Position } from "@/domain/geo/position";
 import { ExitPointButton } from "@/exitPoints/components/ExitPointButton";
 import { useExitPoints } from "@/exitPoints/hooks/useExitPoints";
 import { useFormatters } from "@/i18n/useFormatters";
-import { isEntryRefused } from "@/outbox/entry";
 import { CARD_RADIUS, defineThemedStyles, FLOATING_SHADOW } from "@/ui/theme";
 
 type Props = { origin: Position | null; isLongPressEnabled: boolean };
@@ -19,10 +18,9 @@ export function NearestExitCard({ origin, isLongPressEnabled }: Props): ReactNod
   const { formatDirection } = useFormatters();
   const styles = useStyles();
   const { exitPoints, isLoaded, error } = useExitPoints();
-  const entries = exitPoints.flatMap(({ entry }) => entry ?? []);
+  const [nearest] = sortExitPoints(exitPoints, origin);
 
   function getSummary(): { title: string; subtitle?: string } {
-    const [nearest] = sortExitPoints(exitPoints, origin);
     if (nearest && origin) {
       const direction = formatDirection(origin, nearest);
       return { title: nearest.label, subtitle: t("summary.nearest", { direction }) };
@@ -43,7 +41,7 @@ export function NearestExitCard({ origin, isLongPressEnabled }: Props): ReactNod
     <View style={styles.card}>
       <ExitPointButton
         {...getSummary()}
-        entry={entries.find(isEntryRefused) ?? entries[0] ?? null}
+        entry={nearest && origin ? nearest.entry : null}
         onPress={() => router.push("/exit-points")}
       />
     </View>

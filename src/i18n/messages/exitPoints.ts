@@ -23,7 +23,7 @@ export const en = {
   position: {
     current: "Your position",
     accuracy: "Your position, within {{distance}}",
-    fromUser: "{{direction}} of you",
+    fromUser: "{{direction}} from you",
     noFix: "Your position can't be found. You can also press and hold the map.",
     locationNeeded: "Allow location to add an exit point here, or press and hold the map.",
   },
@@ -42,7 +42,7 @@ export const fr: typeof en = {
   addHere: "Ajouter une sortie ici",
   showOnMap: "Voir {{label}} sur la carte",
   summary: {
-    nearest: "Sortie la plus proche · {{direction}}",
+    nearest: "Sortie à {{direction}}",
     count_one: "{{count}} enregistré",
     count_other: "{{count}} enregistrés",
     hint: "Faites un appui long sur la carte",

@@ -17,7 +17,7 @@ export const en = {
   markers: { user: "Your position" },
   notices: {
     locationNeeded: "Allow location to see where you are, your nearest exit and who is nearby.",
-    approximate: "Your position is only known to within {{distance}}. Turn on precise location.",
+    approximate: "Your position is approximate. Turn on precise location.",
     noFix: "Your position can't be found. Check that location is on, and move into the open.",
     offline: "Offline. Parts of the map may be missing.",
     lapsed: "Your Premium has ended. The map is read-only.",
@@ -44,7 +44,7 @@ export const fr: typeof en = {
   markers: { user: "Votre position" },
   notices: {
     locationNeeded: "Autorisez la localisation pour vous situer et voir qui est à proximité.",
-    approximate: "Position connue à {{distance}} près. Activez la position exacte.",
+    approximate: "Position approximative. Activez la position exacte.",
     noFix: "Position introuvable. Vérifiez la localisation et placez-vous à découvert.",
     offline: "Hors ligne. La carte peut être incomplète.",
     lapsed: "Premium a pris fin. La carte est en consultation seule.",

@@ -76,7 +76,10 @@ export function IgnMap({
             logoInset={insets.bottom}
             circles={circles}
             pointLayers={pointLayers}
-            markers={[...selectVisibleLabels(labels, camera, size), ...markers]}
+            markers={[
+              ...selectVisibleLabels(labels, camera, size),
+              ...markers.map((marker) => ({ ...marker, isOnTop: true })),
+            ]}
             onCameraChange={handleCameraChange}
             onPress={onPress}
             onLongPress={onLongPress}

@@ -32,8 +32,8 @@ export function LiveMap(): ReactNode {
   const isLongPressEnabled = useAccess() === "premium" && MapView !== null;
   const fix = useLiveFix();
   const position = fix ?? null;
-  const content = useMapContent(position);
-  const { region, revision } = useMapRegion(position, content.labels[0]?.position);
+  const { fallbackCenter, ...content } = useMapContent(position);
+  const { region, revision } = useMapRegion(position, fallbackCenter);
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -42,7 +42,7 @@ export function LiveMap(): ReactNode {
         {...content}
         region={region}
         cameraRevision={revision}
-        insets={{ left: SCREEN_PADDING, bottom: footerHeight + 2 * CARD_GAP }}
+        insets={{ left: SCREEN_PADDING, bottom: SCREEN_PADDING + footerHeight + CARD_GAP }}
         onLongPress={isLongPressEnabled ? handleLongPress : undefined}
       />
       <View style={[styles.statusBarScrim, { height: insets.top }]} />
@@ -84,5 +84,5 @@ const useStyles = defineThemedStyles((colors) => ({
   },
   header: { flexDirection: "row", gap: CARD_GAP, pointerEvents: "box-none" },
   notices: { flex: 1, gap: 10, pointerEvents: "box-none" },
-  footer: { bottom: CARD_GAP, flexDirection: "row", alignItems: "flex-end" },
+  footer: { bottom: SCREEN_PADDING, flexDirection: "row", alignItems: "flex-end" },
 }));

@@ -7,7 +7,7 @@ import { PremiumGate } from "@/premium/components/PremiumGate";
 import { useAccess } from "@/premium/hooks/useAccess";
 import { SosButton } from "@/sos/components/SosButton";
 import { TabScreen } from "@/ui/layout/TabScreen";
-import { CARD_GAP, SCREEN_PADDING } from "@/ui/theme";
+import { SCREEN_PADDING } from "@/ui/theme";
 
 export function MapScreen(): ReactNode {
   const { t } = useTranslation(["map", "common"]);
@@ -16,9 +16,7 @@ export function MapScreen(): ReactNode {
 
   return (
     <TabScreen title={t("common:tabs.map")}>
-      <PremiumGate icon="map" title={t("gate.title")} message={t("gate.message")}>
-        {null}
-      </PremiumGate>
+      <PremiumGate icon="map" title={t("gate.title")} message={t("gate.message")} />
       <View style={styles.sosButton}>
         <SosButton />
       </View>
@@ -27,5 +25,5 @@ export function MapScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sosButton: { position: "absolute", right: SCREEN_PADDING, bottom: CARD_GAP },
+  sosButton: { position: "absolute", right: SCREEN_PADDING, bottom: SCREEN_PADDING },
 });

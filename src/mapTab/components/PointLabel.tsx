@@ -12,4 +12,4 @@ export function PointLabel(props: ComponentProps<typeof PillMarker>): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ label: { paddingBottom: 11 } });
+const styles = StyleSheet.create({ label: { paddingBottom: 12 } });

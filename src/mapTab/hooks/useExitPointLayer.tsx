@@ -6,11 +6,11 @@ import { PointLabel } from "@/mapTab/components/PointLabel";
 import { isEntryRefused, type OutboxEntry } from "@/outbox/entry";
 import type { MapMarker, PointLayer } from "@/services/map/MapViewProps";
 import type { IconName } from "@/ui/Icon";
-import { useColors } from "@/ui/theme";
+import { type ColorName, useColors } from "@/ui/theme";
 
-function getIconName(entry: OutboxEntry | null): IconName {
-  if (!entry) return "exit";
-  return isEntryRefused(entry) ? "alert-circle" : "cloud-upload";
+function getAppearance(entry: OutboxEntry | null): { icon: IconName; color: ColorName } {
+  if (entry && isEntryRefused(entry)) return { icon: "alert-circle", color: "textMuted" };
+  return { icon: entry ? "cloud-upload" : "exit", color: "success" };
 }
 
 export function useExitPointLayer(): { layer: PointLayer; labels: MapMarker[] } {
@@ -25,11 +25,12 @@ export function useExitPointLayer(): { layer: PointLayer; labels: MapMarker[] } 
       outlineColor: colors.markerOutline,
       onPress: openExitPoint,
     },
-    labels: exitPoints.map(({ id, label, lat, lon, entry }) => ({
+    // Newest first, so that a label is never hidden just after it was saved.
+    labels: [...exitPoints].reverse().map(({ id, label, lat, lon, entry }) => ({
       id,
       position: { lat, lon },
       anchor: "bottom",
-      content: <PointLabel icon={getIconName(entry)} color="success" text={label} />,
+      content: <PointLabel {...getAppearance(entry)} text={label} />,
       accessibilityLabel: t("marker", { label }),
       onPress: () => openExitPoint(id),
     })),

@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import type { Position } from "@/domain/geo/position";
 import { NEARBY_RADIUS_METRES } from "@/domain/presence/presence";
 import type { Fix } from "@/location/fix";
 import type { IgnMapProps } from "@/map/components/IgnMap";
 import { UserMarker } from "@/map/components/UserMarker";
+import { useCatchLayer } from "@/mapTab/hooks/useCatchLayer";
 import { useExitPointLayer } from "@/mapTab/hooks/useExitPointLayer";
 import { useStationLayer } from "@/mapTab/hooks/useStationLayer";
 import { useAccess } from "@/premium/hooks/useAccess";
@@ -59,13 +61,15 @@ function useNearbyUserLayer(fix: Fix | null): PointLayer {
 }
 
 /** Returns everything that the Map tab draws. Later layers and markers cover earlier ones. */
-export function useMapContent(fix: Fix | null): MapContent {
+export function useMapContent(fix: Fix | null): MapContent & { fallbackCenter?: Position } {
   const exitPoints = useExitPointLayer();
   const stations = useStationLayer();
+  const catches = useCatchLayer();
   return {
     circles: useCircles(fix),
-    pointLayers: [stations.layer, useNearbyUserLayer(fix), exitPoints.layer],
-    labels: [...exitPoints.labels, ...stations.labels],
+    pointLayers: [catches.layer, stations.layer, useNearbyUserLayer(fix), exitPoints.layer],
+    labels: [...exitPoints.labels, ...stations.labels, ...catches.labels],
     markers: [...useUserMarkers(fix), ...useDistressMarkers()],
+    fallbackCenter: exitPoints.layer.points[0] ?? stations.layer.points[0],
   };
 }

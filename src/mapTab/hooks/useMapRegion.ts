@@ -16,11 +16,11 @@ export function requestNearbyRegion(position: Position): void {
 
 /**
  * Centres the map on the first `position`, and again after each 5 km of travel. Smaller movements
- * leave the map where the user panned it. Until a position is known, it shows `fallbackPosition`.
+ * leave the map where the user panned it. Until a position is known, it shows `fallbackCenter`.
  */
 export function useMapRegion(
   position: Position | null,
-  fallbackPosition: Position | undefined,
+  fallbackCenter: Position | undefined,
 ): { region: MapRegion; revision: number } {
   const { region, revision } = useStore(cameraRequest);
   const lastCenter = useRef<Position>(null);
@@ -36,6 +36,6 @@ export function useMapRegion(
   }, [position]);
   useEffect(() => clearCameraRequest, []);
 
-  const fallbackRegion = fallbackPosition ? getNearbyRegion(fallbackPosition) : MAINLAND_FRANCE;
+  const fallbackRegion = fallbackCenter ? getNearbyRegion(fallbackCenter) : MAINLAND_FRANCE;
   return { region: region ?? fallbackRegion, revision };
 }

@@ -10,7 +10,7 @@ import { ErrorState } from "@/ui/feedback/ErrorState";
 import { SkeletonCards } from "@/ui/feedback/Skeleton";
 import type { IconName } from "@/ui/Icon";
 
-type Props = { icon: IconName; title: string; message: string; children: ReactNode };
+type Props = { icon: IconName; title: string; message: string; children?: ReactNode };
 
 /** Renders `children` for premium and lapsed users, and presents the feature to everyone else. */
 export function PremiumGate({ children, ...presentation }: Props): ReactNode {

@@ -15,6 +15,8 @@ export type MapMarker = {
   accessibilityLabel: string;
   /** The part of `content` that lies on `position`. Defaults to "center". */
   anchor?: "center" | "bottom";
+  /** Keeps the marker above the others, which Mapbox stacks in the order they were mounted. */
+  isOnTop?: boolean;
   onPress?: () => void;
 };
 

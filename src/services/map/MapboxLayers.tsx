@@ -58,6 +58,7 @@ export function MapboxMarker({ marker }: { marker: MapMarker }): ReactElement {
   return (
     <MarkerView
       allowOverlap
+      isSelected={marker.isOnTop}
       anchor={ANCHOR_POINTS[marker.anchor ?? "center"]}
       coordinate={convertToCoordinates(marker.position)}
       pointerEvents={marker.onPress ? "auto" : "none"}

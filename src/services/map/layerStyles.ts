@@ -1,5 +1,5 @@
 /** Lengths are in points, except `dashPattern`, which is in line widths. */
-export const POINT_STYLE = { radius: 6, outlineWidth: 2.5 };
+export const POINT_STYLE = { radius: 7, outlineWidth: 2.5 };
 
 export const CIRCLE_LINE_STYLE = { width: 1.5, dashPattern: [3, 2] };
 
