@@ -35,13 +35,14 @@ const SHEET_OPTIONS = {
 
 export default function RootLayout(): ReactNode {
   const colors = useColors();
+  const userId = useUserId();
 
   useSessionSync();
   useEntitlementSync();
   useSessionVerification();
   usePushRegistration();
   useNotificationTaps();
-  useOutboxRunner(RECORD_KINDS, useUserId());
+  useOutboxRunner(RECORD_KINDS, userId);
   useEffect(() => hideSplashScreen(), []);
   useCaptureRecovery();
 
@@ -62,6 +63,11 @@ export default function RootLayout(): ReactNode {
         <Stack.Screen name="sign-in" options={MODAL_OPTIONS} />
         <Stack.Screen name="legal/privacy" options={MODAL_OPTIONS} />
         <Stack.Screen name="legal/terms" options={MODAL_OPTIONS} />
+        <Stack.Protected guard={userId !== null}>
+          <Stack.Screen name="settings/delete-account" />
+          <Stack.Screen name="settings/password" />
+          <Stack.Screen name="settings/pseudonym" />
+        </Stack.Protected>
         <Stack.Screen name="paywall" options={{ presentation: "modal", headerShown: false }} />
         <Stack.Screen name="sos" options={{ ...SHEET_OPTIONS, sheetAllowedDetents: [0.8, 1] }} />
         <Stack.Screen

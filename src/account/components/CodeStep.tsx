@@ -11,6 +11,7 @@ import type { SentCode } from "@/account/hooks/useCredentialsForm";
 import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
+  SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from "@/domain/account/credentials";
 import { Button } from "@/ui/controls/Button";
@@ -24,7 +25,7 @@ type Props = SentCode & { onEditEmail?(): void; onSuccess?(): void };
 
 export function CodeStep({ email, shouldSetPassword, onEditEmail, onSuccess }: Props): ReactNode {
   const { t } = useTranslation(["account", "common"]);
-  const { form, isPending, error } = useCodeForm(email, shouldSetPassword, onSuccess);
+  const { form, isPending, error, clearCode } = useCodeForm(email, shouldSetPassword, onSuccess);
 
   const footer = (
     <>
@@ -50,6 +51,7 @@ export function CodeStep({ email, shouldSetPassword, onEditEmail, onSuccess }: P
           label={t("code.label")}
           hint={t("code.hint", { minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
           errorMessage={t("code.error")}
+          placeholder={"–".repeat(SIGN_IN_CODE_LENGTH)}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
@@ -66,7 +68,7 @@ export function CodeStep({ email, shouldSetPassword, onEditEmail, onSuccess }: P
           />
         )}
         <View>
-          <ResendCodeButton email={email} />
+          <ResendCodeButton email={email} onSent={clearCode} />
           {onEditEmail && <Button variant="link" label={t("email.edit")} onPress={onEditEmail} />}
         </View>
       </ScrollScreen>

@@ -62,6 +62,7 @@ export function CredentialsStep({ initialEmail, onCodeSent }: Props): ReactNode 
           label={t("email.label")}
           hint={method === "code" ? t("email.hint") : undefined}
           errorMessage={t("email.error")}
+          placeholder={t("email.placeholder")}
           inputMode="email"
           autoComplete="email"
           textContentType={hasPassword ? "username" : "emailAddress"}

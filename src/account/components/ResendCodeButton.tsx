@@ -10,7 +10,9 @@ import { useAnnouncement } from "@/ui/hooks/useAnnouncement";
 /** Each code invalidates the previous one, so repeated taps would outrun the e-mails. */
 const RESEND_INTERVAL_MS = 30 * millisecondsInSecond;
 
-export function ResendCodeButton({ email }: { email: string }): ReactNode {
+type Props = { email: string; onSent(): void };
+
+export function ResendCodeButton({ email, onSent }: Props): ReactNode {
   const { t } = useTranslation("account");
   const { mutate, reset, isPending, isSuccess, error } = useRequestCode();
 
@@ -30,7 +32,7 @@ export function ResendCodeButton({ email }: { email: string }): ReactNode {
         variant="link"
         label={t("code.resend")}
         isLoading={isPending}
-        onPress={() => mutate(email)}
+        onPress={() => mutate(email, { onSuccess: onSent })}
       />
     </>
   );

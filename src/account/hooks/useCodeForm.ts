@@ -15,7 +15,12 @@ const passwordFormSchema = codeFormSchema.shape({ newPassword: newPasswordSchema
 
 type Values = { code: string; newPassword: string | null };
 
-type CodeForm = { form: FormikContextType<Values>; isPending: boolean; error: Error | null };
+type CodeForm = {
+  form: FormikContextType<Values>;
+  isPending: boolean;
+  error: Error | null;
+  clearCode(): void;
+};
 
 /** Exchanges the code sent to `email` for a session. */
 export function useCodeForm(
@@ -24,7 +29,7 @@ export function useCodeForm(
   onSuccess?: () => void,
 ): CodeForm {
   const { auth, backend } = useServices();
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, reset, isPending, error } = useMutation({
     async mutationFn(values: Values) {
       const input = codeSignInSchema.cast({ ...values, email });
       const { customToken } = await backend.call("verifySignInCode", input);
@@ -44,5 +49,10 @@ export function useCodeForm(
     if (!shouldSetPassword && signInCodeSchema.isValidSync(values.code)) void submitForm();
   }, [shouldSetPassword, values.code, submitForm]);
 
-  return { form, isPending, error };
+  function clearCode(): void {
+    reset();
+    form.resetForm({ values: { ...values, code: "" } });
+  }
+
+  return { form, isPending, error, clearCode };
 }

@@ -1,5 +1,1 @@
-import type { ReactNode } from "react";
-
-export default function SettingsRoute(): ReactNode {
-  return null;
-}
+export { SettingsScreen as default } from "@/settings/components/SettingsScreen";

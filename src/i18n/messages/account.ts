@@ -1,11 +1,12 @@
 export const en = {
   title: "Welcome to Amont",
-  message: "Keep your rivers, alerts and catches with you.",
+  message: "Keep your rivers, alerts and catches.",
   method: "Sign-in method",
   consent:
     "By continuing, you accept the <terms>terms of use</terms> and the <privacy>privacy policy</privacy>.",
   email: {
     label: "E-mail address",
+    placeholder: "name@example.com",
     hint: "New here? The code also creates your account.",
     error: "Enter a complete e-mail address.",
     edit: "Change the address",
@@ -31,7 +32,7 @@ export const en = {
   newPassword: {
     open: "Set or reset your password",
     title: "Choose a password",
-    message: "First, we e-mail you a code to check that it's you.",
+    message: "First, confirm your address with a code.",
     cancel: "Back to sign-in",
     label: "New password",
     hint: "At least {{min}} characters.",
@@ -48,6 +49,7 @@ export const fr: typeof en = {
     "En continuant, vous acceptez les <terms>conditions d'utilisation</terms> et la <privacy>politique de confidentialité</privacy>.",
   email: {
     label: "Adresse e-mail",
+    placeholder: "nom@exemple.fr",
     hint: "Première visite\u00a0? Le code crée aussi votre compte.",
     error: "Saisissez une adresse e-mail complète.",
     edit: "Modifier l'adresse",
@@ -73,7 +75,7 @@ export const fr: typeof en = {
   newPassword: {
     open: "Mot de passe oublié ou à créer",
     title: "Votre mot de passe",
-    message: "Nous vous envoyons d'abord un code pour vérifier que c'est bien vous.",
+    message: "Confirmez d'abord votre adresse avec un code reçu par e-mail.",
     cancel: "Revenir à la connexion",
     label: "Nouveau mot de passe",
     hint: "Au moins {{min}} caractères.",

@@ -1,7 +1,7 @@
 export const en = {
   privacy: {
     title: "Privacy",
-    summary: "Your spots stay yours. Amont has no advertising, no trackers, and sells no data.",
+    summary: "Your spots stay yours. Amont shows no advertising and sells no data.",
     sections: [
       {
         heading: "Your account",
@@ -9,11 +9,11 @@ export const en = {
       },
       {
         heading: "Your position",
-        body: "Amont reads your position only while it is open. While you use the map, your position is sent so that distress alerts can reach you; it stops counting after 15 minutes. Others see you, as an anonymous dot, only if you turn on “Visible to others”. No other user sees your catches or exit points.",
+        body: "Amont reads your position only while it is open. While you use the map, your position is sent so that distress alerts can reach you; it stops counting after 15\u00a0minutes. Others see you, as an anonymous dot, only if you turn on “Visible to others”. No other user sees your catches or exit points.",
       },
       {
         heading: "What you choose to send",
-        body: "A distress alert shows your pseudonym, position and message to users within 5 km. A pollution report sends its photo, position and note to the departmental service, with your e-mail address only if you agree.",
+        body: "A distress alert shows your pseudonym, position and message to users within 5\u00a0km. A pollution report sends its photo, position and note to the departmental service, with your e-mail address only if you agree.",
       },
       {
         heading: "Our providers",
@@ -72,7 +72,7 @@ export const fr: typeof en = {
   privacy: {
     title: "Confidentialité",
     summary:
-      "Vos coins restent les vôtres. Amont n'a ni publicité ni traceur, et ne vend aucune donnée.",
+      "Vos coins restent les vôtres. Amont n'affiche aucune publicité et ne vend aucune donnée.",
     sections: [
       {
         heading: "Votre compte",

@@ -8,9 +8,9 @@ import { readErrorReason } from "@/domain/api/errorDetails";
 import type { Backend } from "@/services/backend/Backend";
 
 const CALL_TIMEOUT_MS = 20_000;
-/** For requests that carry 100 KB or more. */
-const TRANSFER_TIMEOUT_MS = 120_000;
-const TRANSFER_FUNCTIONS = ["getLatestReadings", "getStations", "uploadPhoto"];
+/** For requests that carry 100 KB or more, or that delete many files. */
+const SLOW_CALL_TIMEOUT_MS = 120_000;
+const SLOW_FUNCTIONS = ["deleteAccount", "getLatestReadings", "getStations", "uploadPhoto"];
 
 /** The SDK reports a network failure as `internal`; only a reason proves that the server answered. */
 function convertToApiError(name: string, error: unknown): ApiError {
@@ -24,7 +24,7 @@ async function sendRequest<Output>(
   name: string,
   startRequest: (timeout: number) => Promise<Output>,
 ): Promise<Output> {
-  const timeout = TRANSFER_FUNCTIONS.includes(name) ? TRANSFER_TIMEOUT_MS : CALL_TIMEOUT_MS;
+  const timeout = SLOW_FUNCTIONS.includes(name) ? SLOW_CALL_TIMEOUT_MS : CALL_TIMEOUT_MS;
   try {
     return await pTimeout(startRequest(timeout), { milliseconds: timeout });
   } catch (error) {

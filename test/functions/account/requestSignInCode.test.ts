@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { getFirestore } from "firebase-admin/firestore";
 
-import { createEmail, requestCode } from "@/test/support/signIn";
+import { createEmail } from "@/test/support/authApi";
+import { requestCode } from "@/test/support/signIn";
 import { startTestServer, type TestServer } from "@/test/support/testServer";
 
 let server: TestServer;

@@ -1,7 +1,8 @@
 import { getAuth } from "firebase-admin/auth";
 
 import { createDirectClient } from "@/dev/backend/directClient";
-import { callAuthApi, createEmail, createSession, signInWithCode } from "@/test/support/signIn";
+import { callAuthApi, createEmail } from "@/test/support/authApi";
+import { createSession, signInWithCode } from "@/test/support/signIn";
 import { startTestServer, type TestServer } from "@/test/support/testServer";
 
 const UNAUTHENTICATED = { reason: "unauthenticated" };

@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { range } from "es-toolkit";
 
-import { createEmail, requestCode } from "@/test/support/signIn";
+import { createEmail } from "@/test/support/authApi";
+import { requestCode } from "@/test/support/signIn";
 import { startTestServer, type TestServer } from "@/test/support/testServer";
 
 const INVALID_CODE = { reason: "invalid-code" };

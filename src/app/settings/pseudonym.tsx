@@ -1,0 +1,1 @@
+export { PseudonymScreen as default } from "@/settings/components/PseudonymScreen";
