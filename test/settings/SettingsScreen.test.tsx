@@ -17,13 +17,13 @@ async function listStoredUserData() {
 /** Stores a deletion that the server refused, so that it stays in the outbox of `userId`. */
 async function storeOutboxEntry(userId: string) {
   const entry = {
-    kind: "catch",
+    kind: "exitPoint",
     recordId: "1",
     input: null,
     queuedAt: 0,
     errorReason: "premium-required",
   };
-  const key = `outbox:${userId}:catch:1`;
+  const key = `outbox:${userId}:exitPoint:1`;
   await AsyncStorage.setItem(key, JSON.stringify(entry));
   return key;
 }
