@@ -12,7 +12,7 @@ import { IconButton } from "@/ui/controls/IconButton";
 type Props = {
   station: Station;
   /** Removal also deletes the station's alert rule, so it then needs a confirmation. */
-  hasAlertRule?: boolean;
+  hasAlertRule: boolean;
 };
 
 export function FavouriteButton({ station, hasAlertRule }: Props): ReactNode {

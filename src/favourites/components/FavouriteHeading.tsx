@@ -1,4 +1,3 @@
-import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -15,14 +14,9 @@ type Props = { favourite: Favourite; now: number };
 
 /** The station, with its latest value, trend and age. A long name is cut; the age never is. */
 export function FavouriteHeading({ favourite: { station, latestReading }, now }: Props): ReactNode {
-  const { t } = useTranslation("stations");
   const { formatAge } = useFormatters();
   const lineStyle = useHasLargeText() ? undefined : styles.line;
   const summary = summariseReading(latestReading, now);
-  const details = compact([
-    summary?.quantity === "height" && t("quantity.height"),
-    summary && formatAge(summary.point.time, now),
-  ]);
 
   return (
     <View style={styles.heading}>
@@ -37,9 +31,13 @@ export function FavouriteHeading({ favourite: { station, latestReading }, now }:
           <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.name}>
             {station.name}
           </Text>
-          <Text variant="secondary" color="textMuted" style={styles.details}>
-            {details.map((detail) => `\u00a0· ${detail}`)}
-          </Text>
+          {summary && (
+            <Text
+              variant="secondary"
+              color="textMuted"
+              style={styles.details}
+            >{`\u00a0· ${formatAge(summary.point.time, now)}`}</Text>
+          )}
         </View>
         {summary && <TrendLabel summary={summary} />}
       </View>

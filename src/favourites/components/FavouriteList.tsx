@@ -2,7 +2,7 @@ import { selectionAsync } from "expo-haptics";
 import { router, useScrollToTop } from "expo-router";
 import { cloneElement, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, type FlatList, StyleSheet } from "react-native";
+import { AccessibilityInfo, type FlatList, StyleSheet, View } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList, { reorderItems } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
@@ -18,9 +18,12 @@ import { useAccess } from "@/premium/hooks/useAccess";
 import { useRefreshControl } from "@/ui/hooks/useRefreshControl";
 import { CARD_GAP, SCREEN_PADDING } from "@/ui/theme";
 
+/** Keeps a dragged card opaque, so that its text does not mix with the card below. */
+const DRAG_ANIMATIONS = { opacity: 1 };
+
 type Props = {
   favourites: Favourite[];
-  renderAlertStatus?(favourite: Favourite): ReactNode;
+  renderAlertStatus(favourite: Favourite): ReactNode;
   onRefresh(): Promise<{ error: unknown }>;
 };
 
@@ -55,39 +58,42 @@ export function FavouriteList({ favourites, renderAlertStatus, onRefresh }: Prop
   }
 
   return (
-    <ReorderableList
-      ref={listRef}
-      data={favourites}
-      keyExtractor={getStationCode}
-      renderItem={({ item, index }) => (
-        <ReorderableItem
-          index={index}
-          itemCount={favourites.length}
-          onPress={() => router.push(`/station/${item.station.code}`)}
-          onMove={(targetIndex) => moveFavourite(index, targetIndex)}
-        >
-          <FavouriteCard favourite={item} alertStatus={renderAlertStatus?.(item)} />
-        </ReorderableItem>
-      )}
-      ListHeaderComponent={isLapsed ? <LapsedBanner message={t("lapsed")} /> : null}
-      ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={<FavouriteListFooter favouriteCount={favourites.length} />}
-      panGesture={panGesture}
-      onDragStart={handleDragStart}
-      onDragEnd={handleDragEnd}
-      onReorder={({ from, to }) => moveFavourite(from, to)}
-      // On Android, dragging a card down would also pull the refresh control.
-      refreshControl={cloneElement(refreshControl, { enabled: !isDragging })}
-      showsVerticalScrollIndicator={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    />
+    <View style={styles.list}>
+      <ReorderableList
+        ref={listRef}
+        data={favourites}
+        keyExtractor={getStationCode}
+        renderItem={({ item, index }) => (
+          <ReorderableItem
+            index={index}
+            itemCount={favourites.length}
+            onPress={() => router.push(`/station/${item.station.code}`)}
+            onMove={(targetIndex) => moveFavourite(index, targetIndex)}
+          >
+            <FavouriteCard favourite={item} alertStatus={renderAlertStatus(item)} />
+          </ReorderableItem>
+        )}
+        ListHeaderComponent={isLapsed ? <LapsedBanner message={t("lapsed")} /> : null}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={<FavouriteListFooter favouriteCount={favourites.length} />}
+        shouldUpdateActiveItem
+        cellAnimations={DRAG_ANIMATIONS}
+        panGesture={panGesture}
+        onDragStart={handleDragStart}
+        onDragEnd={handleDragEnd}
+        onReorder={({ from, to }) => moveFavourite(from, to)}
+        // On Android, dragging a card down would also pull the refresh control.
+        refreshControl={cloneElement(refreshControl, { enabled: !isDragging })}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // The list spans the screen, so that it does not clip a card that grows while dragged.
-  list: { marginHorizontal: -SCREEN_PADDING },
+  list: { flex: 1, marginHorizontal: -SCREEN_PADDING },
   // The bottom padding clears the floating SOS button.
   content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 96 },
   header: { marginBottom: CARD_GAP },

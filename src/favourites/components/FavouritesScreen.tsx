@@ -16,12 +16,12 @@ import { useIsOnline } from "@/ui/hooks/useIsOnline";
 import { TabScreen } from "@/ui/layout/TabScreen";
 import { SCREEN_PADDING } from "@/ui/theme";
 
-type ContentProps = { renderAlertStatus?(favourite: Favourite): ReactNode };
+type ContentProps = { renderAlertStatus(favourite: Favourite): ReactNode };
 
 type Props = ContentProps & {
-  headerAction?: ReactNode;
+  headerAction: ReactNode;
   /** Shown over every state of the tab. */
-  floatingAction?: ReactNode;
+  floatingAction: ReactNode;
 };
 
 export function FavouritesScreen({

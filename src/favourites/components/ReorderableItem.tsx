@@ -1,11 +1,10 @@
 import { impactAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { useReorderableDrag } from "react-native-reorderable-list";
+import { Pressable, StyleSheet } from "react-native";
+import { useIsActive, useReorderableDrag } from "react-native-reorderable-list";
 
-import { Touchable } from "@/ui/controls/Touchable";
-import { CARD_GAP } from "@/ui/theme";
+import { CARD_GAP, CARD_RADIUS, FLOATING_SHADOW } from "@/ui/theme";
 
 export const LONG_PRESS_MS = 350;
 
@@ -21,13 +20,15 @@ type Props = {
 export function ReorderableItem({ index, itemCount, children, onPress, onMove }: Props): ReactNode {
   const { t } = useTranslation("favourites");
   const startDrag = useReorderableDrag();
+  const isDragged = useIsActive();
   const moves = [
     { name: "moveUp", label: t("moveUp"), targetIndex: index - 1 },
     { name: "moveDown", label: t("moveDown"), targetIndex: index + 1 },
   ].filter(({ targetIndex }) => targetIndex >= 0 && targetIndex < itemCount);
 
   return (
-    <Touchable
+    <Pressable
+      role="button"
       onPress={onPress}
       delayLongPress={LONG_PRESS_MS}
       onLongPress={() => {
@@ -39,12 +40,16 @@ export function ReorderableItem({ index, itemCount, children, onPress, onMove }:
         const move = moves.find(({ name }) => name === nativeEvent.actionName);
         if (move) onMove(move.targetIndex);
       }}
-      style={styles.item}
+      style={({ pressed }) => [styles.item, isDragged ? styles.dragged : pressed && styles.pressed]}
     >
       {children}
-    </Touchable>
+    </Pressable>
   );
 }
 
-// The list measures its cells to place a dragged item, so the gap has to be inside the cell.
-const styles = StyleSheet.create({ item: { marginBottom: CARD_GAP } });
+const styles = StyleSheet.create({
+  // The list measures its cells to position a dragged item, so the gap has to be inside the cell.
+  item: { marginBottom: CARD_GAP, borderRadius: CARD_RADIUS },
+  pressed: { opacity: 0.6 },
+  dragged: { boxShadow: FLOATING_SHADOW },
+});

@@ -14,7 +14,7 @@ export const en = {
   lapsed: "Your Premium has ended. You keep your favourites, without alerts or weather.",
   freeLimit: {
     title: "{{used}} of {{limit}} free favourites",
-    message: "Premium adds more, with alerts and weather.",
+    message: "Follow more rivers with Premium",
   },
   empty: {
     title: "No favourites yet",
@@ -43,7 +43,7 @@ export const fr: typeof en = {
   lapsed: "Votre abonnement Premium a pris fin. Vous gardez vos favoris, sans alertes ni météo.",
   freeLimit: {
     title: "Favoris gratuits\u00a0: {{used}}/{{limit}}",
-    message: "Suivez-en plus avec Premium, alertes et météo comprises.",
+    message: "Suivez plus de rivières avec Premium",
   },
   empty: {
     title: "Pas encore de favoris",

@@ -12,7 +12,7 @@ import { Button } from "@/ui/controls/Button";
 import { Banner, ErrorBanner } from "@/ui/feedback/Banner";
 import { useAnnouncement } from "@/ui/hooks/useAnnouncement";
 import { closeScreen } from "@/ui/layout/closeScreen";
-import { CARD_GAP, SCREEN_PADDING } from "@/ui/theme";
+import { CARD_GAP, defineThemedStyles, SCREEN_PADDING } from "@/ui/theme";
 
 const OUTCOME_BANNERS = {
   activated: { icon: "checkmark-circle", tone: "success" },
@@ -25,6 +25,7 @@ const OUTCOME_BANNERS = {
 } as const;
 
 export function CheckoutPanel(): ReactNode {
+  const styles = useStyles();
   const checkout = useCheckout();
   return (
     <View style={styles.panel}>
@@ -79,7 +80,12 @@ function OutcomeBanner({ status }: Pick<CheckoutOutcome, "status">): ReactNode {
   return <Banner {...OUTCOME_BANNERS[status]} message={message} />;
 }
 
-const styles = StyleSheet.create({
-  panel: { paddingTop: CARD_GAP, paddingHorizontal: SCREEN_PADDING },
+const useStyles = defineThemedStyles((colors) => ({
+  panel: {
+    paddingTop: CARD_GAP,
+    paddingHorizontal: SCREEN_PADDING,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
   content: { gap: CARD_GAP },
-});
+}));

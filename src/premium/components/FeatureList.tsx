@@ -33,7 +33,7 @@ export function FeatureList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 10 },
+  list: { gap: 12 },
   feature: { flexDirection: "row", alignItems: "center", gap: 12 },
   labels: { flex: 1 },
 });

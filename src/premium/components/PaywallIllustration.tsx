@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { MiniChart } from "@/charts/MiniChart";
+import { MIN_TOUCH_SIZE, SCREEN_PADDING } from "@/ui/theme";
 
 /** An invented hydrograph: floods that rise quickly and recede slowly. */
 const FLOWS = [
@@ -14,14 +15,19 @@ const POINTS = FLOWS.map((value, index) => ({ time: index, value }));
 
 export function PaywallIllustration({ height }: { height: number }): ReactNode {
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.illustration}>
       <MiniChart
         points={POINTS}
         quantity="flow"
         startTime={0}
-        endTime={FLOWS.length + 10}
+        endTime={FLOWS.length - 1}
         height={height}
       />
     </View>
   );
 }
+
+// The margin clears the close button.
+const styles = StyleSheet.create({
+  illustration: { marginRight: MIN_TOUCH_SIZE + SCREEN_PADDING },
+});

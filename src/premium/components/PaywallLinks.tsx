@@ -31,7 +31,7 @@ export function PaywallLinks({ checkout }: { checkout: Checkout }): ReactNode {
 function PaywallLink({ label, onPress }: Action): ReactNode {
   return (
     <Touchable onPress={onPress} style={styles.link}>
-      <Text variant="secondary" color="primary">
+      <Text variant="caption" color="primary" style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -40,5 +40,6 @@ function PaywallLink({ label, onPress }: Action): ReactNode {
 
 const styles = StyleSheet.create({
   links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
-  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", paddingHorizontal: 7 },
+  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", paddingHorizontal: 8 },
+  label: { fontWeight: "600" },
 });

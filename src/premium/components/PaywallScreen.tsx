@@ -21,7 +21,7 @@ export function PaywallScreen(): ReactNode {
     <SafeAreaView style={styles.screen}>
       <View style={styles.screen}>
         <ScrollView contentContainerStyle={styles.scrollContent}>
-          <PaywallIllustration height={isShortScreen ? 64 : 124} />
+          <PaywallIllustration height={isShortScreen ? 56 : 112} />
           <View style={styles.description}>
             <View>
               <Text role="heading" variant="sheetTitle">
@@ -46,7 +46,7 @@ export function PaywallScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  scrollContent: { flexGrow: 1, justifyContent: "center", paddingTop: 12 },
+  scrollContent: { paddingTop: 12 },
   description: { gap: 16, paddingHorizontal: SCREEN_PADDING, paddingVertical: 8 },
   closeButton: { position: "absolute", top: 12, right: SCREEN_PADDING },
 });

@@ -27,3 +27,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+// expo-router's test library installs Reanimated's mock, which lacks hooks that the list of
+// favourites calls. Reanimated itself runs under Jest.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
