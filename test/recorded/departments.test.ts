@@ -6,22 +6,21 @@ import { bbox } from "@turf/bbox";
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import type { FeatureCollection, MultiPolygon, Polygon } from "geojson";
 
+import { readRecordedReferentiel } from "@/dev/hubeau/recordedFiles";
 import { requireSetting } from "@/domain/settings";
 import { resolveDepartmentCodes } from "@/functions/reports/departments";
 
 type IgnDepartments = FeatureCollection<Polygon | MultiPolygon, { code: string }>;
-type Referentiel = { data: { latitude_station: number; longitude_station: number }[] };
-
-function readRecordedJson<Content>(relativePath: string): Content {
-  const directory = requireSetting("RECORDED_DATA_DIR", process.env.RECORDED_DATA_DIR);
-  return JSON.parse(gunzipSync(readFileSync(path.join(directory, relativePath))).toString());
-}
 
 /** Resolves each gauge that lies inside one of IGN's departments. */
 function resolveGauges() {
-  const { features } = readRecordedJson<IgnDepartments>("reference/departments_ign.geojson.gz");
+  const dataDirectory = requireSetting("RECORDED_DATA_DIR", process.env.RECORDED_DATA_DIR);
+  const gzippedJson = readFileSync(
+    path.join(dataDirectory, "reference/departments_ign.geojson.gz"),
+  );
+  const { features }: IgnDepartments = JSON.parse(gunzipSync(gzippedJson).toString());
   const departments = features.map((feature) => ({ ...feature, bbox: bbox(feature) }));
-  const { data: stations } = readRecordedJson<Referentiel>("hubeau/stations.json.gz");
+  const stations = readRecordedReferentiel(dataDirectory);
 
   return stations.flatMap(({ latitude_station: lat, longitude_station: lon }) => {
     const department = departments.find((feature) => booleanPointInPolygon([lon, lat], feature));

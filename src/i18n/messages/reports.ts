@@ -82,7 +82,7 @@ export const en = {
     "no-contact":
       "Amont has no address for this department yet, so nobody receives this report. Call the town hall or the gendarmerie.",
     undeliverable:
-      "The e-mail couldn't be sent after 4 attempts. The service has not been informed.",
+      "The e-mail couldn't be sent after 4\u00a0attempts. The service has not been informed.",
     retry: "Send again",
     failedAgain: "The report still can't be sent.",
   },
@@ -177,7 +177,8 @@ export const fr: typeof en = {
       "Amont a reçu votre signalement, mais l'e-mail n'est pas encore parti. Un nouvel essai est prévu.",
     "no-contact":
       "Amont n'a pas encore d'adresse pour ce département\u00a0: personne ne reçoit ce signalement. Appelez la mairie ou la gendarmerie.",
-    undeliverable: "L'e-mail n'a pas pu partir après 4 tentatives. Le service n'a pas été prévenu.",
+    undeliverable:
+      "L'e-mail n'a pas pu partir après 4\u00a0tentatives. Le service n'a pas été prévenu.",
     retry: "Renvoyer",
     failedAgain: "Le signalement ne peut toujours pas être envoyé.",
   },

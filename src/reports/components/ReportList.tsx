@@ -2,16 +2,16 @@ import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { useGatedAction } from "@/premium/hooks/useGatedAction";
-import { ReportRow } from "@/reports/components/ReportRow";
+import { ReportRow, ReportRowsSkeleton } from "@/reports/components/ReportRow";
 import { useReports } from "@/reports/hooks/useReports";
 import { ListCell } from "@/ui/content/ListCell";
 import { Button } from "@/ui/controls/Button";
 import { OfflineBanner } from "@/ui/feedback/Banner";
 import { EmptyState } from "@/ui/feedback/EmptyState";
 import { ErrorState } from "@/ui/feedback/ErrorState";
-import { SkeletonCards } from "@/ui/feedback/Skeleton";
 import { useRefreshControl } from "@/ui/hooks/useRefreshControl";
 
 export function ReportList(): ReactNode {
@@ -21,9 +21,7 @@ export function ReportList(): ReactNode {
   const openForm = useGatedAction("premium", () => router.push("/reports/new"));
   const newReportAction = { label: t("newReport"), onPress: openForm };
 
-  if (reports.length === 0) {
-    if (query.isPending) return <SkeletonCards cardHeight={104} />;
-    if (!query.data) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (query.data && reports.length === 0) {
     return (
       <EmptyState
         icon="warning-outline"
@@ -34,9 +32,15 @@ export function ReportList(): ReactNode {
     );
   }
 
-  return (
-    <>
-      <OfflineBanner />
+  function renderContent(): ReactNode {
+    if (reports.length === 0) {
+      return query.error ? (
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      ) : (
+        <ReportRowsSkeleton />
+      );
+    }
+    return (
       <FlashList
         data={reports}
         keyExtractor={({ id }) => id}
@@ -49,7 +53,17 @@ export function ReportList(): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
       />
+    );
+  }
+
+  // The button does not wait for the list: a first report can be made with no connection.
+  return (
+    <>
+      {reports.length > 0 && <OfflineBanner />}
+      <View style={styles.content}>{renderContent()}</View>
       <Button icon="camera" {...newReportAction} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -35,15 +35,17 @@ export function ReportSummary({ report, photoUrl, badge, recipientRow }: Props):
         />
         <View style={styles.labels}>
           <View style={styles.heading}>
-            <Text role="heading" variant="cardTitle">
-              {t(`types.${report.type}`)}
-            </Text>
+            <View>
+              <Text role="heading" variant="cardTitle">
+                {t(`types.${report.type}`)}
+              </Text>
+              <Text variant="secondary" color="textMuted">
+                {time}
+              </Text>
+            </View>
             {badge}
           </View>
-          <Text variant="secondary" color="textMuted">
-            {time}
-          </Text>
-          {report.note !== "" && <Text style={styles.note}>{report.note}</Text>}
+          {report.note !== "" && <Text>{report.note}</Text>}
         </View>
       </Card>
       <RowGroup>
@@ -62,13 +64,11 @@ export function ReportSummary({ report, photoUrl, badge, recipientRow }: Props):
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   photo: { aspectRatio: 16 / 9 },
-  labels: { gap: 2, padding: 16 },
+  labels: { gap: 10, padding: 16 },
   heading: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center",
     justifyContent: "space-between",
-    gap: 4,
+    gap: 6,
   },
-  note: { marginTop: 8 },
 });

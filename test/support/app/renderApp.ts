@@ -35,6 +35,7 @@ const DEFAULT_HANDLERS: Handlers = {
     revision: afterRevision,
     hasMore: false,
   }),
+  listReports: () => [],
   getStationWeather: () => null,
   listExitPoints: () => [],
   listAlertEvents: () => ({ events: [], nextCursor: null }),

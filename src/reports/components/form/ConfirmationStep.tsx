@@ -58,7 +58,7 @@ export function ConfirmationStep({ draft, onEdit, onConfirm }: Props): ReactNode
       <Button
         icon="send"
         label={t("confirmation.send")}
-        isLoading={queueing.isPending}
+        isLoading={queueing.isPending || queueing.isSuccess}
         isDisabled={isOutsideFrance}
         onPress={queueing.mutate}
       />

@@ -76,7 +76,7 @@ const useStyles = defineThemedStyles((colors) => ({
     borderColor: "transparent",
     backgroundColor: getTint(colors.primary),
   },
-  invalid: { borderColor: colors.error },
+  invalid: { borderColor: colors.error, backgroundColor: colors.cardBackground },
   icon: {
     width: 60,
     height: 60,

@@ -1,0 +1,193 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { ApiError } from "@/domain/api/ApiError";
+import { MAX_PHOTO_AGE_MS } from "@/domain/reports/report";
+import { renderApp } from "@/test/support/app/renderApp";
+import { confirmReport, fillReportForm, pressButton } from "@/test/support/app/reportForm";
+import { createReportHandlers } from "@/test/support/app/reportHandlers";
+import { GUILHERAND, PONT_D_AIN } from "@/test/support/testReports";
+
+function renderForm(options: Parameters<typeof renderApp>[0] = {}) {
+  return renderApp({
+    path: "/reports/new",
+    status: "premium",
+    handlers: createReportHandlers(),
+    ...options,
+  });
+}
+
+function expirePhoto() {
+  const getRealTime = Date.now;
+  jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + MAX_PHOTO_AGE_MS + 1);
+}
+
+afterEach(() => jest.spyOn(Date, "now").mockRestore());
+
+it("submits what the user entered", async () => {
+  const app = await renderForm();
+  await fillReportForm();
+  fireEvent.changeText(screen.getByLabelText("Note (optional)"), " Forte odeur ");
+  fireEvent(screen.getByLabelText("Share my e-mail address"), "valueChange", true);
+
+  await confirmReport();
+
+  await screen.findByText("Sent");
+  expect(app.listInputs("submitReport")).toMatchObject([
+    { type: "foam", note: "Forte odeur", sharesEmail: true },
+  ]);
+});
+
+it("submits the position at which the photo was taken", async () => {
+  const app = await renderForm();
+  await screen.findByText(/^Within 8/);
+  await app.setLocation({ position: GUILHERAND });
+  await fillReportForm();
+  await app.setLocation({ position: PONT_D_AIN });
+
+  await confirmReport();
+
+  await screen.findByText("Sent");
+  expect(app.listInputs("submitReport")).toMatchObject([GUILHERAND]);
+});
+
+it("names the recipient service before the report is sent", async () => {
+  await renderForm();
+  await fillReportForm();
+
+  await pressButton("Review report");
+
+  expect(await screen.findByText("OFB Ain")).toBeVisible();
+});
+
+it("asks for the missing photo and type", async () => {
+  await renderForm();
+
+  await pressButton("Review report");
+
+  expect(await screen.findByText("A report needs a photo taken on the spot.")).toBeVisible();
+  expect(await screen.findByText("Choose the closest type.")).toBeVisible();
+});
+
+it("offers to call 112 for dead fish", async () => {
+  await renderForm();
+
+  await pressButton("Dead fish");
+
+  expect(await screen.findByRole("button", { name: "Call 112" })).toBeVisible();
+});
+
+it("refuses a confirmation more than 10 minutes after the photo", async () => {
+  await renderForm();
+  await fillReportForm();
+  await pressButton("Review report");
+  expirePhoto();
+
+  await pressButton("Send report");
+
+  expect(await screen.findByText(/more than 10 minutes old/)).toBeVisible();
+});
+
+it("cannot send from outside the French departments", async () => {
+  const app = await renderForm();
+  app.handlers.getReportRouting = () => Promise.reject(new ApiError("no-department", "Abroad"));
+  await fillReportForm();
+
+  await pressButton("Review report");
+
+  await screen.findByText("This position is not in a French department.");
+  expect(screen.getByRole("button", { name: "Send report" })).toBeDisabled();
+});
+
+it("says so when the phone cannot store the report", async () => {
+  await renderForm();
+  await fillReportForm();
+  await pressButton("Review report");
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error("SQLITE_FULL"));
+
+  await pressButton("Send report");
+
+  expect(await screen.findByText(/no storage left/)).toBeVisible();
+});
+
+it("leads to the system settings when location is denied", async () => {
+  await renderForm({ location: { permission: "denied" } });
+
+  expect(await screen.findByRole("button", { name: "Open settings" })).toBeVisible();
+});
+
+it("measures the position again after a failure", async () => {
+  const app = await renderForm({ location: { position: null } });
+  await screen.findByText("Your position is missing.");
+  await app.setLocation({ position: PONT_D_AIN });
+
+  await pressButton("Try again");
+
+  expect(await screen.findByText(/^46.04812°/)).toBeVisible();
+});
+
+it("goes back from the confirmation to the filled form", async () => {
+  await renderForm();
+  await fillReportForm();
+  await pressButton("Review report");
+  await screen.findByText("OFB Ain");
+
+  await act(async () => router.back());
+
+  expect(await screen.findByRole("button", { name: "Foam" })).toBeSelected();
+});
+
+it("stays open when the user declines to discard the report", async () => {
+  const app = await renderForm();
+  app.services.dialogs.requestConfirmation.mockResolvedValue(false);
+  await fillReportForm();
+
+  await act(async () => router.back());
+
+  expect(app.getPathname()).toBe("/reports/new");
+});
+
+describe("photo", () => {
+  it("is deleted with a discarded report", async () => {
+    const app = await renderForm();
+    await fillReportForm();
+
+    await act(async () => router.back());
+
+    await waitFor(() => expect(app.services.photos.listPhotoIds()).toEqual([]));
+  });
+
+  it("explains a denied camera permission", async () => {
+    const app = await renderForm();
+    app.services.photos.requestCameraPermission.mockResolvedValue(false);
+
+    await pressButton("Take a photo");
+
+    expect(await screen.findByText(/allow Amont to use the camera/)).toBeVisible();
+  });
+
+  it("explains a capture that could not be saved", async () => {
+    const app = await renderForm();
+    app.services.photos.takePhoto.mockRejectedValue(new Error("ENOSPC"));
+
+    await pressButton("Take a photo");
+
+    expect(await screen.findByText(/The photo couldn't be added/)).toBeVisible();
+  });
+
+  it("returns with the form after the system destroys the app during the capture", async () => {
+    const app = await renderForm();
+    const { photos } = app.services;
+    photos.takePhoto.mockReturnValue(new Promise(() => undefined));
+    photos.recoverPendingPhotos.mockResolvedValue([photos.addPhoto()]);
+    fireEvent.changeText(await screen.findByLabelText("Note (optional)"), "Forte odeur");
+    fireEvent.press(screen.getByText("Take a photo"));
+    await waitFor(() => expect(photos.takePhoto).toHaveBeenCalled());
+
+    await app.restartApp();
+
+    expect(await screen.findByText(/^Taken at/)).toBeVisible();
+    expect(screen.getByLabelText("Note (optional)")).toHaveDisplayValue("Forte odeur");
+  });
+});
