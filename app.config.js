@@ -1,3 +1,5 @@
+const { withGradleProperties } = require("expo/config-plugins");
+
 const permissionTexts = require("./locales/fr.json").ios;
 
 // A development build has its own identifiers, so that it installs beside the released app.
@@ -5,6 +7,18 @@ const isDevelopmentBuild = process.env.APP_VARIANT === "development";
 
 const BUNDLE_ID = isDevelopmentBuild ? "fr.amont.app.dev" : "fr.amont.app";
 const BRAND_COLOR = "#0B6E7A";
+
+/** The default of 6 MB is too small for a long catch log beside the other caches. */
+function withAsyncStorageSize(config) {
+  const key = "AsyncStorage_db_size_in_MB";
+  return withGradleProperties(config, (modConfig) => ({
+    ...modConfig,
+    modResults: [
+      ...modConfig.modResults.filter((item) => item.key !== key),
+      { type: "property", key, value: "50" },
+    ],
+  }));
+}
 
 /** @type {import("expo/config").ExpoConfig} */
 module.exports = {
@@ -39,6 +53,7 @@ module.exports = {
     ],
   },
   plugins: [
+    withAsyncStorageSize,
     "@react-native-community/datetimepicker",
     "@rnmapbox/maps",
     ["expo-router", { sitemap: false }],

@@ -4,6 +4,7 @@ import { ValidationError } from "yup";
 import { formatSizeValue } from "@/catches/formatSize";
 import type { LocalCatch } from "@/catches/localCatch";
 import { type CatchInput, catchInputSchema } from "@/domain/catches/catch";
+import { getSpeciesName } from "@/domain/catches/species";
 import type { Position } from "@/domain/geo/position";
 import type { Language } from "@/domain/language";
 
@@ -42,7 +43,7 @@ export function buildNewValues(id: string, now: number): CatchFormValues {
 export function convertToValues(record: LocalCatch, language: Language): CatchFormValues {
   return {
     id: record.id,
-    species: record.species,
+    species: getSpeciesName(record.species, language),
     lengthCm: record.lengthCm === null ? "" : formatSizeValue(record.lengthCm, language),
     weightG: String(record.weightG ?? ""),
     note: record.note ?? "",

@@ -9,8 +9,7 @@ import { CatchMap } from "@/catches/components/CatchMap";
 import { CatchUnavailable } from "@/catches/components/CatchUnavailable";
 import { ConditionsSection } from "@/catches/components/ConditionsSection";
 import { PhotoGallery } from "@/catches/components/PhotoGallery";
-import { useCatches } from "@/catches/hooks/useCatches";
-import type { CatchItem } from "@/catches/localCatch";
+import { useDisplayedCatch } from "@/catches/hooks/useDisplayedCatch";
 import { EntryNotice } from "@/outbox/components/EntryNotice";
 import { queueDeletion } from "@/outbox/outboxStore";
 import { LapsedBanner } from "@/premium/components/LapsedBanner";
@@ -21,7 +20,6 @@ import { Section } from "@/ui/content/Section";
 import { Button } from "@/ui/controls/Button";
 import { IconButton } from "@/ui/controls/IconButton";
 import { ErrorBanner } from "@/ui/feedback/Banner";
-import { closeScreen } from "@/ui/layout/closeScreen";
 import { ScrollScreen } from "@/ui/layout/ScrollScreen";
 import { Text } from "@/ui/Text";
 
@@ -29,16 +27,11 @@ export function CatchDetailScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation(["catches", "common"]);
   const { dialogs } = useServices();
   const canEdit = useAccess() === "premium";
-  const { catches, query } = useCatches();
-  const deletion = useMutation({
-    mutationFn: (deletedRecord: CatchItem) => queueDeletion(catchKind, deletedRecord.id),
-    onSuccess: closeScreen,
-  });
-  // The deleted catch stays on screen during the closing transition.
-  const record = catches.find((item) => item.id === id) ?? deletion.variables;
+  const { record, query } = useDisplayedCatch(id);
+  const deletion = useMutation({ mutationFn: () => queueDeletion(catchKind, id) });
   if (!record) return <CatchUnavailable query={query} />;
 
-  async function confirmDeletion(deletedRecord: CatchItem): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
       title: t("deletion.title"),
       message: t("deletion.message"),
@@ -46,7 +39,7 @@ export function CatchDetailScreen({ id }: { id: string }): ReactNode {
       cancelLabel: t("common:actions.cancel"),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate(deletedRecord);
+    if (isConfirmed) deletion.mutate();
   }
 
   const editButton = canEdit && (
@@ -80,7 +73,7 @@ export function CatchDetailScreen({ id }: { id: string }): ReactNode {
           icon="trash-outline"
           label={t("deletion.action")}
           isLoading={deletion.isPending}
-          onPress={() => confirmDeletion(record)}
+          onPress={confirmDeletion}
         />
       )}
     </ScrollScreen>

@@ -13,11 +13,13 @@ import { useFormatters } from "@/i18n/useFormatters";
 import { EntryStatus } from "@/outbox/components/EntryStatus";
 import { Measurement } from "@/ui/content/Measurement";
 import { Touchable } from "@/ui/controls/Touchable";
+import { useHasLargeText } from "@/ui/hooks/useHasLargeText";
 import { useClockSelector } from "@/ui/hooks/useNow";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 
 export function CatchRow({ record }: { record: CatchItem }): ReactNode {
+  const hasLargeText = useHasLargeText();
   const language = useLanguage();
   const { formatDay } = useFormatters();
   const day = useClockSelector((now) => formatDay(record.caughtAt, now));
@@ -28,7 +30,7 @@ export function CatchRow({ record }: { record: CatchItem }): ReactNode {
     <Touchable onPress={() => openCatch(record.id)} style={styles.row}>
       <CatchCover record={record} iconSize={30} style={styles.thumbnail} />
       <View style={styles.labels}>
-        <View style={styles.heading}>
+        <View style={!hasLargeText && styles.heading}>
           <Text variant="bodyStrong" numberOfLines={2} style={styles.species}>
             {getSpeciesName(record.species, language)}
           </Text>
@@ -61,7 +63,7 @@ const styles = StyleSheet.create({
   },
   thumbnail: { width: 64, height: 64, borderRadius: 14 },
   labels: { flex: 1 },
-  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
+  heading: { flexDirection: "row", alignItems: "baseline", columnGap: 8 },
   species: { flexGrow: 1, flexShrink: 1 },
   reading: { flexDirection: "row", alignItems: "center", gap: 4 },
 });

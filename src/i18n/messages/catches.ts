@@ -102,8 +102,7 @@ export const fr: typeof en = {
   },
   empty: {
     title: "Notez votre première prise",
-    message:
-      "Amont ajoute le débit du moment, pour savoir à quel niveau la rivière pêche le mieux.",
+    message: "Amont ajoute le débit du moment, pour repérer les bons niveaux d'eau.",
     action: "Noter une prise",
   },
   notFound: {

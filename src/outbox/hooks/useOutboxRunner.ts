@@ -1,5 +1,5 @@
-import { focusManager, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { drainOutbox } from "@/outbox/drainOutbox";
 import { isEntryRefused } from "@/outbox/entry";
@@ -8,14 +8,13 @@ import type { RecordKind } from "@/outbox/RecordKind";
 import { useServices } from "@/services/AppServices";
 import { useStore } from "@/storage/useStore";
 import { useIsOnline } from "@/ui/hooks/useIsOnline";
+import { useIsInForeground } from "@/ui/hooks/useIsScreenActive";
 
 /** Opens the outbox of `userId`, and sends it while the app is online and in the foreground. */
 export function useOutboxRunner(kinds: RecordKind[], userId: string | null): void {
   const services = useServices();
   const queryClient = useQueryClient();
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isInForeground = useIsInForeground();
   const canSend = useIsOnline() && isInForeground;
   // Changes with a new write or a retry, which reset the backoff, but not with a failed attempt.
   const pendingTimes = useStore(outboxStore)

@@ -16,7 +16,7 @@ export function FishFields(): ReactNode {
   const { t } = useTranslation("catches");
   const hasLargeText = useHasLargeText();
   const [{ value: species }, , { setValue: setSpecies }] = useField<string>("species");
-  const suggestions = suggestSpecies(species, useLanguage());
+  const suggestions = suggestSpecies(species, useLanguage()).filter((name) => name !== species);
   const lengthRef = useRef<TextInput>(null);
 
   return (
@@ -43,7 +43,7 @@ export function FishFields(): ReactNode {
             <Chip
               key={name}
               label={name}
-              isSelected={name === species}
+
               onPress={() => setSpecies(name)}
             />
           ))}

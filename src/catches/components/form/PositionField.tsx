@@ -7,14 +7,13 @@ import { CatchMap } from "@/catches/components/CatchMap";
 import { PositionPicker } from "@/catches/components/form/PositionPicker";
 import type { CatchFormValues } from "@/catches/formValues";
 import type { Position } from "@/domain/geo/position";
+import { isPositionApproximate } from "@/domain/sos/distressAlert";
 import { useFormatters } from "@/i18n/useFormatters";
 import { LocationNotice } from "@/location/LocationNotice";
 import { useCurrentFix } from "@/location/useCurrentFix";
 import { Section } from "@/ui/content/Section";
 import { Button } from "@/ui/controls/Button";
 import { Banner } from "@/ui/feedback/Banner";
-
-const MAX_PRECISE_ACCURACY_METRES = 200;
 
 /** Starts at the phone's position, measured once. The user can place the pin instead. */
 export function PositionField(): ReactNode {
@@ -24,7 +23,8 @@ export function PositionField(): ReactNode {
   const { position, isPositionChosen } = values;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { data: fix, isFetching, refetch } = useCurrentFix(position === null);
-  const accuracyMetres = isPositionChosen ? 0 : (fix?.accuracyMetres ?? 0);
+  const poorAccuracyMetres =
+    !isPositionChosen && fix && isPositionApproximate(fix) ? fix.accuracyMetres : null;
 
   useEffect(() => {
     if (fix && !position) void setFieldValue("position", { lat: fix.lat, lon: fix.lon });
@@ -55,11 +55,11 @@ export function PositionField(): ReactNode {
           )}
         </>
       )}
-      {accuracyMetres > MAX_PRECISE_ACCURACY_METRES && (
+      {poorAccuracyMetres !== null && (
         <Banner
           icon="navigate-outline"
           tone="warning"
-          message={t("position.approximate", { distance: formatDistance(accuracyMetres) })}
+          message={t("position.approximate", { distance: formatDistance(poorAccuracyMetres) })}
         />
       )}
       <Button
