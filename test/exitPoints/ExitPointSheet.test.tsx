@@ -8,7 +8,8 @@ import { ApiError } from "@/domain/api/ApiError";
 import { findMap, getMapProps } from "@/test/support/app/fakeMapView";
 import { renderApp } from "@/test/support/app/renderApp";
 
-const FORD_POSITION = { lat: 46.07, lon: 5.35 };
+/** Nearer to the user than `OLD_BRIDGE`. */
+const FORD_POSITION = { lat: 46.06, lon: 5.35 };
 const OLD_BRIDGE = { id: randomUUID(), label: "Old bridge", lat: 46.0305, lon: 5.3215 };
 
 async function renderMapTab(status: "premium" | "lapsed" = "premium") {

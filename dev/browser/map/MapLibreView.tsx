@@ -47,7 +47,8 @@ export function MapLibreView(props: MapViewProps): ReactElement {
   }, [map, style]);
 
   useEffect(() => {
-    map?.easeTo({ center: [center.lon, center.lat], zoom });
+    // An animation ends off centre if it starts while another screen hides the map.
+    map?.jumpTo({ center: [center.lon, center.lat], zoom });
   }, [map, center.lat, center.lon, zoom, props.cameraRevision]);
 
   useMapLibreEvents(map, props);

@@ -2,10 +2,10 @@ import { DEV_POSITION } from "@/dev/backend/config";
 import type { Driver, Scenario } from "@/dev/screenshots/Scenario";
 import { createVisibleUser, offsetPosition } from "@/dev/seed/nearbyUsers";
 
-const CAMERA_ANIMATION_MS = 1_500;
+const MAP_RENDER_DELAY_MS = 1_500;
 
 async function saveMapScreenshot({ page, saveScreenshot }: Driver, suffix?: string): Promise<void> {
-  await page.waitForTimeout(CAMERA_ANIMATION_MS);
+  await page.waitForTimeout(MAP_RENDER_DELAY_MS);
   await saveScreenshot(suffix);
 }
 
@@ -21,6 +21,10 @@ export const mapScenarios: Record<string, Scenario> = {
     await pressControl(messages.map.controls.showAerial);
     await setOffline(true);
     await saveMapScreenshot(driver, "offline");
+    await setOffline(false);
+    await pressControl("Vieux pont");
+    await pressControl(messages.exitPoints.showOnMap.replace("{{label}}", "Vieux pont"));
+    await saveMapScreenshot(driver, "exit-point");
   },
 
   async "map-locked"(driver) {
@@ -66,7 +70,7 @@ export const mapScenarios: Record<string, Scenario> = {
     const { page, messages, fillField, pressControl, saveScreenshot } = driver;
     await driver.openApp("/map", await driver.createUser("premium"));
     await driver.waitForText(/Oussiat/);
-    await page.waitForTimeout(CAMERA_ANIMATION_MS);
+    await page.waitForTimeout(MAP_RENDER_DELAY_MS);
     await driver.setOffline(true);
     await page.mouse.click(90, 240, { delay: 700 });
     await pressControl(messages.common.actions.save);
