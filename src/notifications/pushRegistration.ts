@@ -15,8 +15,8 @@ const DEVICE_TIMEOUT = { milliseconds: 20_000 };
 type Services = Pick<RemoteServices, "backend" | "push">;
 
 type PushSettings = Omit<PushRegistration, "token"> & {
+  /** Null if the phone must receive no push. */
   userId: string | null;
-  isPermitted: boolean;
 };
 
 /** The registration that the server may hold for this phone. It outlives an offline sign-out. */
@@ -47,9 +47,9 @@ async function unregisterPreviousUser(
 
 async function registerCurrentUser(
   { backend, push }: Services,
-  { userId, isPermitted, language, timeZone }: PushSettings,
+  { userId, language, timeZone }: PushSettings,
 ): Promise<void> {
-  if (userId === null || !isPermitted) return;
+  if (userId === null) return;
   const token = await pTimeout(push.register(), DEVICE_TIMEOUT);
   // Stored first, because the server may accept a request whose response is lost.
   pushStore.registration = { userId, tokenValue: token.value };

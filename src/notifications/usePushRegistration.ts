@@ -13,9 +13,11 @@ import { useServices } from "@/services/AppServices";
 export function usePushRegistration(): void {
   const services = useServices();
   const [calendar] = useCalendars();
+  const userId = useUserId();
+  const { status: permissionStatus } = useNotificationPermission();
   const settings = {
-    userId: useUserId(),
-    isPermitted: useNotificationPermission().status === "granted",
+    // A phone that shows no notification must not count as notified of a distress alert.
+    userId: permissionStatus === "granted" ? userId : null,
     language: useLanguage(),
     timeZone: calendar.timeZone ?? "Europe/Paris",
   };
@@ -24,6 +26,7 @@ export function usePushRegistration(): void {
   const { refetch } = useQuery({
     queryKey: ["pushRegistration", settings],
     queryFn: () => syncPushRegistration(services, settings).then(() => null),
+    enabled: permissionStatus !== undefined,
     staleTime: 0,
     refetchInterval: ({ state }) => state.status === "error" && millisecondsInMinute,
   });
@@ -32,8 +35,8 @@ export function usePushRegistration(): void {
     () =>
       services.push.onTokenChange((token) => {
         // Each `register` call also emits this event, so an unchanged token must not refetch.
-        if (!isStoredPushToken(token.value)) void refetch();
+        if (settings.userId !== null && !isStoredPushToken(token.value)) void refetch();
       }),
-    [services.push, refetch],
+    [services.push, settings.userId, refetch],
   );
 }

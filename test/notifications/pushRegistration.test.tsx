@@ -83,6 +83,25 @@ it("unregisters the token on the server at sign-out", async () => {
   await waitFor(() => expect(app.listInputs("unregisterPushToken")).toEqual([UNREGISTRATION]));
 });
 
+it("unregisters the token when notifications are blocked", async () => {
+  const app = await renderRegisteredApp();
+  await app.setForeground(false);
+  app.push.setPermission("denied");
+
+  await app.setForeground(true);
+
+  await waitFor(() => expect(app.listInputs("unregisterPushToken")).toEqual([UNREGISTRATION]));
+});
+
+it("keeps the token across an offline restart", async () => {
+  const app = await renderRegisteredApp();
+
+  await app.restartApp({ isOnline: false });
+
+  await waitFor(() => expect(app.push.register).toHaveBeenCalledTimes(2));
+  expect(app.push.unregister).not.toHaveBeenCalled();
+});
+
 it("unregisters the token on the device at an offline sign-out", async () => {
   const app = await renderRegisteredApp();
   await app.setOnline(false);

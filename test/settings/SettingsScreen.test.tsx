@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { ApiError } from "@/domain/api/ApiError";
 import { AUTH_USER } from "@/test/support/app/fakeAuth";
 import { fillField, pressButton } from "@/test/support/app/formActions";
 import { renderApp } from "@/test/support/app/renderApp";
@@ -71,6 +72,15 @@ it("shows the new pseudonym after saving it", async () => {
 
   expect(await screen.findByText("Hélène")).toBeVisible();
   expect(services.dialogs.requestConfirmation).not.toHaveBeenCalled();
+});
+
+it("verifies a session that a function refuses, instead of ending it", async () => {
+  const getAccount = () => Promise.reject(new ApiError("unauthenticated", "Injected failure"));
+
+  const { services } = await renderApp({ path, status: "free", handlers: { getAccount } });
+
+  await waitFor(() => expect(services.auth.verifySession).toHaveBeenCalled());
+  expect(screen.getByText(AUTH_USER.email)).toBeVisible();
 });
 
 describe("sign-out", () => {

@@ -9,7 +9,7 @@ export const en = {
       },
       {
         heading: "Your position",
-        body: "Amont reads your position only while it is open. While you use the map, your position is sent so that distress alerts can reach you; it stops counting after 15\u00a0minutes. Others see you, as an anonymous dot, only if you turn on “Visible to others”. No other user sees your catches or exit points.",
+        body: "Amont reads your position only while it is open. The map sends it to find users near you. We keep it only if you turn on “Visible to others”: for 15\u00a0minutes, others then see an anonymous dot and their distress alerts reach you. No other user sees your catches or exit points.",
       },
       {
         heading: "What you choose to send",
@@ -17,7 +17,7 @@ export const en = {
       },
       {
         heading: "Our providers",
-        body: "Google Firebase hosts accounts and data. Other providers carry e-mails and notifications, store photos and check subscriptions. IGN and Mapbox receive your IP address when a map loads, and IGN the area shown.",
+        body: "Google Firebase hosts accounts and data. Other providers carry e-mails and notifications, store photos and check subscriptions. IGN and Mapbox can receive your IP address when a map loads, and IGN the area shown.",
       },
       {
         heading: "How long we keep it",
@@ -80,7 +80,7 @@ export const fr: typeof en = {
       },
       {
         heading: "Votre position",
-        body: "Amont ne lit votre position que lorsque l'application est ouverte. Quand vous utilisez la carte, votre position est transmise pour que les alertes de détresse vous parviennent\u00a0; elle est ignorée après 15\u00a0minutes. Les autres ne vous voient, comme un point anonyme, que si vous choisissez d'être visible. Aucun autre utilisateur ne voit vos prises ni vos points de sortie.",
+        body: "Amont ne lit votre position que lorsque l'application est ouverte. La carte la transmet pour trouver les utilisateurs proches. Nous ne la conservons que si vous choisissez d'être visible\u00a0: pendant 15\u00a0minutes, les autres voient alors un point anonyme et leurs alertes de détresse vous parviennent. Aucun autre utilisateur ne voit vos prises ni vos points de sortie.",
       },
       {
         heading: "Ce que vous choisissez d'envoyer",
@@ -88,7 +88,7 @@ export const fr: typeof en = {
       },
       {
         heading: "Nos prestataires",
-        body: "Google Firebase héberge les comptes et les données. D'autres prestataires acheminent les e-mails et les notifications, stockent les photos et vérifient les abonnements. L'IGN et Mapbox reçoivent votre adresse IP au chargement d'une carte, et l'IGN la zone affichée.",
+        body: "Google Firebase héberge les comptes et les données. D'autres prestataires acheminent les e-mails et les notifications, stockent les photos et vérifient les abonnements. L'IGN et Mapbox peuvent recevoir votre adresse IP au chargement d'une carte, et l'IGN la zone affichée.",
       },
       {
         heading: "Durée de conservation",

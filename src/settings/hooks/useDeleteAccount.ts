@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { getOutbox } from "@/outbox/outboxStore";
 import { useServices } from "@/services/AppServices";
+import { clearSendAttempt } from "@/sos/sendAttempt";
 import { warnStorageFailure } from "@/storage/storedValue";
 import { showToast } from "@/ui/feedback/Toast";
 
@@ -16,6 +17,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
       const outbox = getOutbox();
       await backend.call("deleteAccount", null);
       await outbox.removeAllEntries().catch(warnStorageFailure);
+      clearSendAttempt();
       await auth.signOut();
     },
     onSuccess: () => showToast(t("deletion.done")),

@@ -6,8 +6,12 @@ import { type DocumentReference, type Firestore, getFirestore } from "firebase-a
 import type { TestUser } from "@/dev/seed/users";
 import { DELETION_DELAY_MS } from "@/functions/deletion/deletionQueue";
 import { getUserCollection } from "@/functions/firestore/users";
+import { buildSettings } from "@/test/support/alerts";
+import { buildCatchInput } from "@/test/support/catches";
 import { signInWithCode } from "@/test/support/signIn";
+import { storeStations } from "@/test/support/stations";
 import { listMediaKeys, uploadTestPhoto } from "@/test/support/testPhotos";
+import { submitTestReport } from "@/test/support/testReports";
 import { startTestServer, type TestServer } from "@/test/support/testServer";
 
 const POSITION = { lat: 46.05, lon: 5.34 };
@@ -45,6 +49,21 @@ function sendDistressAlert(sender: TestUser) {
   return sender.call("sendDistressAlert", { id: randomUUID(), position, message: "" });
 }
 
+async function saveRecordOfEachKind(owner: TestUser) {
+  const stationCode = "V271201001";
+  const receipt = server.services.receiptVerifier.setSubscriptionExpiry(
+    owner.id,
+    Date.UTC(2099, 0),
+  );
+  await storeStations([{ code: stationCode }]);
+  await owner.call("verifyPurchase", { receipt });
+  await owner.call("addFavourite", { stationCode });
+  await owner.call("saveAlertRule", buildSettings({ stationCode }));
+  await owner.call("saveCatch", buildCatchInput({ photoIds: [await uploadTestPhoto(owner)] }));
+  await submitTestReport(owner);
+  await sendDistressAlert(owner);
+}
+
 async function completeDeletions() {
   server.advanceClock(DELETION_DELAY_MS);
   await server.runSchedule("completeDeletions");
@@ -57,7 +76,7 @@ beforeEach(async () => {
 
 it("leaves no document of the user", async () => {
   const neighbour = await createUserWithData();
-  await sendDistressAlert(user);
+  await saveRecordOfEachKind(user);
   await sendDistressAlert(neighbour);
 
   await user.call("deleteAccount", null);
