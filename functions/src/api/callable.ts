@@ -1,3 +1,5 @@
+import createCompressor from "compression";
+import { noop } from "es-toolkit";
 import { type CallableFunction, type CallableOptions, onCall } from "firebase-functions/https";
 
 import { ApiError } from "@/domain/api/ApiError";
@@ -5,6 +7,9 @@ import type { PublicContext, UserContext } from "@/functions/api/context";
 import { findCaller } from "@/functions/api/findCaller";
 import { convertToHttpsError } from "@/functions/api/httpsError";
 import type { ServerServices } from "@/functions/services/ServerServices";
+
+/** Cloud Functions does not compress responses, and a chart shrinks to an eighth. */
+const compressResponse = createCompressor();
 
 type Callable<Output> = CallableFunction<unknown, Promise<Output>>;
 
@@ -22,6 +27,7 @@ export function createPublicCallable<Output>(
   options: CallableOptions = {},
 ): Callable<Output> {
   return onCall(options, async ({ auth, data, rawRequest }) => {
+    if (rawRequest.res) compressResponse(rawRequest, rawRequest.res, noop);
     try {
       const user = await findCaller(auth);
       const ipAddress = rawRequest.ip ?? "unknown";

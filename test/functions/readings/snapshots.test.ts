@@ -1,8 +1,4 @@
-import express from "express";
-import getPort from "get-port";
-
-import { LOOPBACK_HOST } from "@/dev/backend/config";
-import { startHttpServer } from "@/dev/backend/httpServer";
+import { startFunctionServer } from "@/dev/backend/functionServer";
 import { STATION_CODES } from "@/dev/hubeau/stationCodes";
 import type { SeriesPoint } from "@/domain/readings/reading";
 import { publishReadings } from "@/functions/readings/publishReadings";
@@ -16,13 +12,8 @@ let baseUrl: string;
 let stopHttpServer: () => Promise<void>;
 
 beforeEach(async () => {
-  const { functions } = await startTestServer();
-  const app = express().all("/:name", (request, response) =>
-    functions[request.params.name](request, response),
-  );
-  const port = await getPort({ host: LOOPBACK_HOST });
-  stopHttpServer = await startHttpServer(app, port, LOOPBACK_HOST);
-  baseUrl = `http://${LOOPBACK_HOST}:${port}`;
+  const { services } = await startTestServer();
+  ({ baseUrl, stop: stopHttpServer } = await startFunctionServer(services));
 });
 
 afterEach(() => stopHttpServer());
