@@ -34,6 +34,9 @@ const APP_LAYERS = [
   "app",
 ];
 
+/** Metro bundles the whole of an imported module, so the app imports these by subpath. */
+const BARREL_MODULES = ["@expo/vector-icons", "date-fns", "date-fns/locale"];
+
 const layerZones = APP_LAYERS.slice(0, -1).map((layer, index) => ({
   target: `src/${layer}`,
   from: APP_LAYERS.slice(index + 1).map((laterLayer) => `src/${laterLayer}`),
@@ -75,11 +78,15 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["src/**"],
+    rules: { "no-restricted-imports": ["error", { paths: BARREL_MODULES, patterns: ["../*"] }] },
+  },
+  {
     files: ["domain/**"],
     rules: {
       "no-restricted-imports": [
         "error",
-        { patterns: [{ regex: "^(\\.\\./|react|expo|firebase)" }] },
+        { paths: BARREL_MODULES, patterns: [{ regex: "^(\\.\\./|react|expo|firebase)" }] },
       ],
     },
   },

@@ -31,7 +31,7 @@ function getBounds(points: Position[]): Record<string, number> {
 
 const inputPath = process.argv[2];
 if (!inputPath) {
-  console.error("Usage: tsx scripts/extractDepartmentPolygons.ts <Natural Earth admin1.json>");
+  console.error("Usage: npm run departments:build -- <Natural Earth admin1.json>");
   process.exit(1);
 }
 

@@ -10,7 +10,25 @@ textarea {
   outline: none;
 }
 
-/* react-native-web ignores `thumbColor` on a switch that is on. */
+/* Gives react-native-web's switch (a track, a thumb and an input) the size of a phone's. */
+div:has(> input[role="switch"]) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+div:has(> input[role="switch"]) > div:nth-of-type(1) {
+  height: 100%;
+  border-radius: 16px !important;
+}
+
 div:has(> input[role="switch"]) > div:nth-of-type(2) {
+  left: 2px !important;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 0 !important;
   background-color: #fff !important;
+}
+
+div:has(> input[role="switch"]:checked) > div:nth-of-type(2) {
+  left: 22px !important;
 }

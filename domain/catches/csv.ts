@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { sortBy } from "es-toolkit";
 import { unparse } from "papaparse";
 

@@ -1,4 +1,4 @@
-import { getYear } from "date-fns";
+import { getYear } from "date-fns/getYear";
 import { uniq } from "es-toolkit";
 
 import type { Catch } from "@/domain/catches/catch";

@@ -1,4 +1,4 @@
-import { startOfMinute } from "date-fns";
+import { startOfMinute } from "date-fns/startOfMinute";
 import { ValidationError } from "yup";
 
 import { formatSizeValue } from "@/catches/formatSize";

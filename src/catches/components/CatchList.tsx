@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
-import { getYear } from "date-fns";
+import { getYear } from "date-fns/getYear";
 import { upperFirst } from "es-toolkit";
 import { useScrollToTop } from "expo-router";
 import { type ReactElement, type ReactNode, useMemo, useRef } from "react";

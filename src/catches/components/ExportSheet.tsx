@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { getYear } from "date-fns";
+import { getYear } from "date-fns/getYear";
 import { uniq } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

@@ -8,7 +8,7 @@ export function Card({ style, ...props }: ViewProps): ReactNode {
   return <View style={[styles.card, styles.padded, style]} {...props} />;
 }
 
-export function Separator(): ReactNode {
+function Separator(): ReactNode {
   return <View style={useStyles().separator} />;
 }
 

@@ -1,4 +1,4 @@
-import { endOfDay } from "date-fns";
+import { endOfDay } from "date-fns/endOfDay";
 import { useField } from "formik";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
