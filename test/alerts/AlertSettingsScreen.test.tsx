@@ -23,7 +23,7 @@ async function saveForm() {
 }
 
 async function enableQuietHours(endTime: string) {
-  fireEvent(await screen.findByRole("switch", { name: "Quiet hours" }), "valueChange", true);
+  fireEvent(await screen.findByLabelText("Quiet hours"), "valueChange", true);
   fireEvent(await screen.findByLabelText("Until"), "change", new Date(`2026-01-15T${endTime}`));
 }
 
@@ -177,7 +177,7 @@ it("warns that a stale reading cannot trigger an alert", async () => {
 it("disables the switch for a lapsed user", async () => {
   await renderAlerts(AIN_PATH, { status: "lapsed", rules: [buildSettings()] });
 
-  expect(await screen.findByRole("switch", { name: /^Alert for/ })).toBeDisabled();
+  expect(await screen.findByLabelText(/^Alert for/)).toBeDisabled();
 });
 
 it("presents the feature to a free user", async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
+import { Switch } from "react-native";
 
 import type { AlertEvent } from "@/domain/alerts/event";
 import { en as errorMessages } from "@/i18n/messages/errors";
@@ -11,6 +12,8 @@ jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   openSettings: jest.fn(),
 }));
+
+const SWITCH_LABEL = "Alert for L'Ain · Pont-d'Ain";
 
 const RULES = [buildSettings()];
 
@@ -44,20 +47,20 @@ it("points a user without favourites to the stations", async () => {
 it("turns a rule off with its switch", async () => {
   await renderAlerts("/alerts", { rules: RULES });
 
-  fireEvent(await screen.findByRole("switch"), "valueChange", false);
+  fireEvent(await screen.findByLabelText(SWITCH_LABEL), "valueChange", false);
 
   expect(await screen.findByText("Alert off · changes of 0.2 m³/s")).toBeVisible();
 });
 
 it("restores the switch and says why when the save fails", async () => {
   const { setOnline } = await renderAlerts("/alerts", { rules: RULES });
-  await screen.findByRole("switch");
+  await screen.findByLabelText(SWITCH_LABEL);
   await setOnline(false);
 
-  fireEvent(screen.getByRole("switch"), "valueChange", false);
+  fireEvent(screen.getByLabelText(SWITCH_LABEL), "valueChange", false);
 
   expect(await screen.findByText(errorMessages.network)).toBeVisible();
-  await waitFor(() => expect(screen.getByRole("switch")).toBeChecked());
+  await waitFor(() => expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true));
 });
 
 it("links to the system settings when notifications are denied", async () => {

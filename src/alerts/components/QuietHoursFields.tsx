@@ -83,11 +83,10 @@ const styles = StyleSheet.create({
   fields: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "space-between",
     gap: 8,
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
-  field: { flexDirection: "row", alignItems: "center", gap: 8 },
+  field: { flexGrow: 1, alignItems: "center", gap: 4 },
   error: { paddingHorizontal: 16, paddingVertical: 12 },
 });
