@@ -68,7 +68,11 @@ export const accountScenarios: Record<string, Scenario> = {
   async "account-pages"(driver) {
     const { messages, openApp, pressControl, saveScreenshot } = driver;
     await openApp("/settings", await createUser(driver, "premium"));
-    for (const name of ["pseudonym", "password", "deletion"] as const) {
+    // This route needs a session at the first render, so it also checks the restored one.
+    await openApp("/settings/pseudonym");
+    await driver.waitForText(messages.settings.pseudonym.note);
+    await saveScreenshot("pseudonym");
+    for (const name of ["password", "deletion"] as const) {
       await openApp("/settings");
       await pressControl(messages.settings[name].title);
       await saveScreenshot(name);
