@@ -22,7 +22,13 @@ async function renderMap(visibleToOthers: boolean, status: PremiumStatus = "prem
 }
 
 function getToggle() {
-  return screen.getByRole("switch", { name: "Visible to others" });
+  return screen.getByLabelText("Visible to others");
+}
+
+/** `toBeChecked` recognises only the iOS switch. Android's names its value `on`. */
+function getToggleValue() {
+  const { value, on } = getToggle().props;
+  return value ?? on;
 }
 
 it("sends only a rounded query while visibility is off", async () => {
@@ -89,5 +95,5 @@ it("says that the user is still visible if turning visibility off fails", async 
   fireEvent(getToggle(), "valueChange", false);
 
   expect(await screen.findByText(/^You are still visible/)).toBeVisible();
-  await waitFor(() => expect(getToggle()).toBeChecked());
+  await waitFor(() => expect(getToggleValue()).toBe(true));
 });
