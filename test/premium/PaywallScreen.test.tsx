@@ -218,3 +218,14 @@ describe("entitlement", () => {
     await waitFor(() => expect(app.billing.setUserId).toHaveBeenLastCalledWith(null));
   });
 });
+
+it("does not open for a premium user who taps a locked range before the account has loaded", async () => {
+  let resolveAccount;
+  const getAccount = () => new Promise((resolve) => (resolveAccount = resolve));
+  await renderApp({ path: `/station/${AIN.code}`, status: "premium", handlers: { getAccount } });
+  fireEvent.press(await screen.findByRole("radio", { name: "30 d" }));
+
+  await act(async () => resolveAccount(buildAccount("premium")));
+
+  expect(await screen.findByLabelText(/^Last 30 days/)).toBeVisible();
+});

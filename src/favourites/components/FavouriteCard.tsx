@@ -19,7 +19,7 @@ type Props = { favourite: Favourite; alertStatus: ReactNode };
 
 export function FavouriteCard({ favourite, alertStatus }: Props): ReactNode {
   const { latestReading, points, weather } = favourite;
-  const isPremium = useAccess() === "premium";
+  const access = useAccess();
   const language = useLanguage();
   const now = useNow();
 
@@ -35,9 +35,9 @@ export function FavouriteCard({ favourite, alertStatus }: Props): ReactNode {
         height={92}
         isStale={summariseReading(latestReading, now)?.isStale}
       />
-      {isPremium && (
+      {(access === "premium" || access === "lapsed") && (
         <View style={styles.footer}>
-          {weather && (
+          {access === "premium" && weather && (
             <View style={styles.weather}>
               <Icon name="thermometer-outline" size={15} color="textMuted" />
               <Text variant="caption" color="textMuted" style={styles.weatherText}>

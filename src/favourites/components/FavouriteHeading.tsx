@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,11 +13,13 @@ import { Text } from "@/ui/Text";
 
 type Props = { favourite: Favourite; now: number };
 
-/** The station, with its latest value, trend and age. A long name is cut; the age never is. */
+/** The station, with its latest value, trend and age. */
 export function FavouriteHeading({ favourite: { station, latestReading }, now }: Props): ReactNode {
   const { formatAge } = useFormatters();
   const lineStyle = useHasLargeText() ? undefined : styles.line;
   const summary = summariseReading(latestReading, now);
+  // With no-break spaces, the age moves to the next line as a whole.
+  const age = summary && formatAge(summary.point.time, now).replaceAll(" ", "\u00a0");
 
   return (
     <View style={styles.heading}>
@@ -27,18 +30,9 @@ export function FavouriteHeading({ favourite: { station, latestReading }, now }:
         {summary && <ReadingValue summary={summary} variant="sheetTitle" />}
       </View>
       <View style={lineStyle}>
-        <View style={styles.subtitle}>
-          <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.name}>
-            {station.name}
-          </Text>
-          {summary && (
-            <Text
-              variant="secondary"
-              color="textMuted"
-              style={styles.details}
-            >{`\u00a0· ${formatAge(summary.point.time, now)}`}</Text>
-          )}
-        </View>
+        <Text variant="secondary" color="textMuted" style={styles.name}>
+          {compact([station.name, age]).join(" · ")}
+        </Text>
         {summary && <TrendLabel summary={summary} />}
       </View>
     </View>
@@ -49,7 +43,7 @@ function TrendLabel({ summary: { trend, isStale } }: { summary: ReadingSummary }
   const { t } = useTranslation("stations");
   if (isStale) {
     return (
-      <Text variant="secondaryStrong" color="textMuted" style={styles.details}>
+      <Text variant="secondaryStrong" color="textMuted" style={styles.stale}>
         {t("stale")}
       </Text>
     );
@@ -69,8 +63,7 @@ function TrendLabel({ summary: { trend, isStale } }: { summary: ReadingSummary }
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: 16, paddingTop: 12 },
   line: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 8 },
-  subtitle: { flexShrink: 1, flexDirection: "row" },
   name: { flexShrink: 1 },
-  details: { flexShrink: 0 },
+  stale: { flexShrink: 0 },
   trend: { flexDirection: "row", alignItems: "center", gap: 4 },
 });

@@ -21,7 +21,7 @@ export function PaywallScreen(): ReactNode {
     <SafeAreaView style={styles.screen}>
       <View style={styles.screen}>
         <ScrollView contentContainerStyle={styles.scrollContent}>
-          <PaywallIllustration height={isShortScreen ? 56 : 112} />
+          <PaywallIllustration height={isShortScreen ? 48 : 140} />
           <View style={styles.description}>
             <View>
               <Text role="heading" variant="sheetTitle">

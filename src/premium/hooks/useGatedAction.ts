@@ -1,6 +1,7 @@
 import { router, useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 
+import { useAccount } from "@/account/hooks/useAccount";
 import { openSignInAndReturn } from "@/account/openSignIn";
 import { type Access, useAccess } from "@/premium/hooks/useAccess";
 
@@ -20,12 +21,18 @@ export function useGatedAction<Args extends unknown[]>(
   action: (...args: Args) => void,
 ): (...args: Args) => void {
   const access = useAccess();
+  const { isLoading: isAccountLoading } = useAccount();
   const isFocused = useIsFocused();
-  const pendingCall = useRef<{ args: Args; blockedBy: Requirement }>(null);
+  const pendingCall = useRef<{ args: Args; blockedBy: Requirement | "loading" }>(null);
   const unmetRequirement = findUnmetRequirement(requirement, access);
 
   function runAction(...args: Args): void {
     if (unmetRequirement === null) return action(...args);
+    if (isAccountLoading) {
+      // The user can turn out to be premium.
+      pendingCall.current = { args, blockedBy: "loading" };
+      return;
+    }
     pendingCall.current = { args, blockedBy: unmetRequirement };
     if (unmetRequirement === "account") openSignInAndReturn();
     else router.push("/paywall");
@@ -36,7 +43,7 @@ export function useGatedAction<Args extends unknown[]>(
     pendingCall.current = null;
     if (call && call.blockedBy !== unmetRequirement) runAction(...call.args);
   });
-  const canResume = isFocused && access !== "unknown";
+  const canResume = isFocused && !isAccountLoading;
   useEffect(() => {
     if (canResume) resumeAction();
   }, [canResume]);
