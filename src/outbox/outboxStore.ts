@@ -22,6 +22,24 @@ export function getOutbox(): Outbox {
   return outboxStore.outbox;
 }
 
+function createOutbox(kinds: RecordKind[], context: SendContext): Outbox {
+  return new Outbox(
+    createEntryStorage(AsyncStorage, context.userId),
+    Object.fromEntries(kinds.map((kind) => [kind.name, createSender(kind, context)])),
+  );
+}
+
+/** Removes the entries and local files of a deleted account, whose outbox may already be closed. */
+export function removeOutbox(
+  kinds: RecordKind[],
+  context: Omit<SendContext, "call">,
+): Promise<void> {
+  return createOutbox(kinds, {
+    ...context,
+    call: context.services.backend.call,
+  }).removeAllEntries();
+}
+
 /** Makes the outbox of `context.userId` the current one, until the result is called. */
 export function openOutbox(kinds: RecordKind[], context: Omit<SendContext, "call">): () => void {
   function requireOpen(): void {
@@ -35,10 +53,7 @@ export function openOutbox(kinds: RecordKind[], context: Omit<SendContext, "call
     return output;
   };
 
-  const outbox = new Outbox(
-    createEntryStorage(AsyncStorage, context.userId),
-    Object.fromEntries(kinds.map((kind) => [kind.name, createSender(kind, { ...context, call })])),
-  );
+  const outbox = createOutbox(kinds, { ...context, call });
   Object.assign(outboxStore, { outbox: ref(outbox), state: outbox.state });
   outbox.loadEntries().catch(warnStorageFailure);
 

@@ -87,6 +87,21 @@ describe("sending", () => {
     expect(sender.sendWrite.mock.lastCall).toMatchObject([buildSave("a", "second")]);
   });
 
+  it("restores after a restart a write that replaced an entry in flight", async () => {
+    const { outbox, sender, storage } = await startOutbox();
+    const controller = new AbortController();
+    sender.sendWrite.mockImplementationOnce(async () => {
+      await outbox.enqueueWrite(buildSave("a", "second"));
+      controller.abort();
+    });
+    await outbox.enqueueWrite(buildSave("a", "first"));
+    await outbox.flushEntries(controller.signal);
+
+    const restarted = await startOutbox({ storage });
+
+    expect(restarted.outbox.state.entries).toMatchObject([buildSave("a", "second")]);
+  });
+
   it.each(["network", "service-unavailable", "internal", "unauthenticated"] as const)(
     "sends again after a failure with reason %s",
     async (reason) => {
