@@ -1,5 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { Linking, Share } from "react-native";
+import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { Linking, Platform, Share } from "react-native";
 
 import { ApiError } from "@/domain/api/ApiError";
 import { renderApp } from "@/test/support/app/renderApp";
@@ -35,7 +35,7 @@ describe("Call 112", () => {
     },
   );
 
-  it("says to dial by hand if the dialer does not open", async () => {
+  it("says to dial manually if the dialer does not open", async () => {
     jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error("Unable to open URL"));
     await renderSheet();
 
@@ -141,6 +141,37 @@ describe("sending", () => {
     await app.restartApp({ path: "/sos" });
 
     expect(await screen.findByText("Alert not sent")).toBeVisible();
+  });
+});
+
+describe("a swipe down with a typed message", () => {
+  async function swipeSheetDown(platform: "android" | "ios") {
+    const app = await renderSheet({ path: "/map" });
+    await screen.findByLabelText("Your position");
+    await pressButton("SOS");
+    await pressButton("Alert nearby users");
+    const field = await screen.findByLabelText("Message (optional)");
+    await fireEventAsync.changeText(field, "Stuck");
+    jest.mocked(app.services.dialogs.requestConfirmation).mockResolvedValue(false);
+    const platformMock = jest.replaceProperty(Platform, "OS", platform);
+    await fireEventAsync(field, platform === "ios" ? "nativeDismissCancelled" : "dismissed", {
+      nativeEvent: { dismissCount: 1 },
+    });
+    platformMock.restore();
+    return app;
+  }
+
+  it("keeps the sheet on iOS if the user declines to discard the message", async () => {
+    const app = await swipeSheetDown("ios");
+
+    expect(app.services.dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
+    expect(app.getPathname()).toBe("/sos");
+  });
+
+  it("returns to the Map on Android, which has already removed the sheet", async () => {
+    const app = await swipeSheetDown("android");
+
+    await waitFor(() => expect(app.getPathname()).toBe("/map"));
   });
 });
 

@@ -38,7 +38,7 @@ export function ExitPointForm({ id, position, savedLabel, children }: Props): Re
     onSubmit: ({ label }, { setSubmitting }) =>
       saving.mutate(label, { onError: () => setSubmitting(false) }),
   });
-  const disableGuard = useUnsavedChangesGuard(form.dirty);
+  const disableGuard = useUnsavedChangesGuard(form.dirty, { isInSheet: true });
 
   async function saveExitPoint(label: string): Promise<void> {
     const input = exitPointSchema.cast({ ...position, id, label }, { stripUnknown: true });

@@ -21,7 +21,7 @@ export function AlertForm({ onSend, onCancel }: Props): ReactNode {
     validationSchema: distressMessageSchema,
     onSubmit: ({ message }) => onSend(message),
   });
-  useUnsavedChangesGuard(form.dirty);
+  useUnsavedChangesGuard(form.dirty, { isInSheet: true });
   useAnnouncement(t("form.title"));
 
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import { useServices } from "@/services/AppServices";
 
@@ -9,7 +10,10 @@ import { useServices } from "@/services/AppServices";
  * Asks before the screen closes by a button, a swipe or Android's back. Returns a function that
  * turns the question off, to be called after a successful save and before navigating away.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  { isInSheet = false } = {},
+): () => void {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const navigation = useNavigation();
@@ -26,7 +30,12 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
   }
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (!isGuardEnabled.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    // Android dispatches POP after a swipe has already removed the sheet. Keeping its route would
+    // leave the app unresponsive.
+    const isDismissed = isInSheet && Platform.OS === "android" && data.action.type === "POP";
+    if (isDismissed || !isGuardEnabled.current || (await confirmDiscard())) {
+      navigation.dispatch(data.action);
+    }
   });
 
   return () => {

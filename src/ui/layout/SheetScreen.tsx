@@ -1,14 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CloseButton } from "@/ui/layout/CloseButton";
 import { Text } from "@/ui/Text";
 import { CARD_GAP, SCREEN_PADDING } from "@/ui/theme";
-
-/** Leaves room for the button under the focused field. */
-const KEYBOARD_OFFSET = 120;
 
 /** The content of a `formSheet` route: a title, a close button and scrolling `children`. */
 export function SheetScreen({
@@ -19,12 +16,15 @@ export function SheetScreen({
   children: ReactNode;
 }): ReactNode {
   const insets = useSafeAreaInsets();
+  // The keyboard expands the sheet to its largest detent. KeyboardAwareScrollView measures the
+  // focused field before that, and would scroll it past the top edge.
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + SCREEN_PADDING;
   return (
-    <KeyboardAwareScrollView
+    <ScrollView
       nestedScrollEnabled
-      bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_PADDING }]}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       <View style={styles.header}>
         <Text role="heading" variant="sheetTitle" style={styles.title}>
@@ -33,7 +33,7 @@ export function SheetScreen({
         <CloseButton />
       </View>
       {children}
-    </KeyboardAwareScrollView>
+    </ScrollView>
   );
 }
 
