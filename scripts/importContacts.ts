@@ -4,6 +4,7 @@ import { parseArgs } from "node:util";
 import { initializeApp } from "firebase-admin/app";
 
 import { saveContacts } from "@/functions/reports/contacts";
+import { decodeText } from "@/scripts/contacts/decodeText";
 import { parseContacts } from "@/scripts/contacts/parseContacts";
 
 const USAGE = `Usage: npm run contacts:import -- <file.csv> (--project <id> [--replace] | --dry-run)
@@ -28,7 +29,7 @@ async function importContacts(): Promise<void> {
   const [filePath] = positionals;
   if (!filePath || positionals.length > 1) throw new Error(USAGE);
 
-  const contacts = parseContacts(await readFile(filePath, "utf8"));
+  const contacts = parseContacts(decodeText(await readFile(filePath)));
   if (options["dry-run"]) {
     for (const { departmentCode, email, serviceName } of contacts) {
       console.log([departmentCode, email, serviceName].join("\t"));

@@ -18,7 +18,7 @@ const contactSchema = object({
   serviceName: string()
     .required("service_name is empty")
     .max(200, "service_name is longer than ${max} characters")
-    .matches(/^[^\uFFFD]*$/, `service_name is not valid UTF-8. ${UTF8_HINT}`),
+    .matches(/^[^\uFFFD\p{Control}]*$/u, `service_name has an unreadable character. ${UTF8_HINT}`),
   email: string()
     .lowercase()
     .required("email is empty")
