@@ -21,12 +21,16 @@ export type Sender = {
   releaseInput(input: RecordInput, replacement: RecordInput | null): Promise<void>;
 };
 
-export type OutboxState = StoredEntries & { isLoaded: boolean };
+export type OutboxState = StoredEntries & {
+  /** Counts the user's writes and retries. Each starts a send at once. */
+  sendRequestCount: number;
+};
 
 /** The persisted writes of one account that the server has not confirmed, one per record. */
 export class Outbox {
-  readonly state = proxy<OutboxState>({ entries: [], corruptKeys: [], isLoaded: false });
+  readonly state = proxy<OutboxState>({ entries: [], corruptKeys: [], sendRequestCount: 0 });
 
+  private isLoaded = false;
   private readonly storageMutex = new Mutex();
   private readonly flushMutex = new Mutex();
 
@@ -38,12 +42,10 @@ export class Outbox {
   /** Reads the stored entries, unless an earlier call has. */
   loadEntries(): Promise<void> {
     return runExclusive(this.storageMutex, async () => {
-      if (this.state.isLoaded) return;
-      const { entries, corruptKeys } = await this.storage.readEntries(({ kind, input }) => {
-        const sender = this.sendersByKind[kind];
-        return sender !== undefined && (input === null || sender.isValidInput(input));
-      });
-      Object.assign(this.state, { entries: ref(entries), corruptKeys, isLoaded: true });
+      if (this.isLoaded) return;
+      const { entries, corruptKeys } = await this.readStoredEntries();
+      Object.assign(this.state, { entries: ref(entries), corruptKeys });
+      this.isLoaded = true;
     });
   }
 
@@ -64,6 +66,7 @@ export class Outbox {
         entry,
       ]);
       this.state.corruptKeys = without(this.state.corruptKeys, this.storage.getKey(entry));
+      this.state.sendRequestCount++;
       if (previousEntry) await releaseInput(sender, previousEntry, write.input);
     });
   }
@@ -96,6 +99,7 @@ export class Outbox {
   /** Makes a refused entry pending again. */
   async retryEntry(entry: OutboxEntry): Promise<void> {
     await this.setErrorReason(entry, null);
+    this.state.sendRequestCount++;
   }
 
   /** Does nothing if a later write has replaced `entry`. */
@@ -109,15 +113,25 @@ export class Outbox {
   }
 
   async removeCorruptEntries(): Promise<void> {
-    if (this.state.corruptKeys.length === 0) return;
     await this.storage.removeKeys([...this.state.corruptKeys]);
     this.state.corruptKeys = [];
   }
 
-  async removeAllEntries(): Promise<void> {
-    await this.loadEntries();
-    await this.removeCorruptEntries();
-    while (this.state.entries[0]) await this.removeEntry(this.state.entries[0]);
+  /** Reads the storage again, so that it also works after `unloadEntries`. */
+  removeAllEntries(): Promise<void> {
+    return runExclusive(this.storageMutex, async () => {
+      const { entries, corruptKeys } = await this.readStoredEntries();
+      await this.storage.removeKeys([...entries.map(this.storage.getKey), ...corruptKeys]);
+      Object.assign(this.state, { entries: [], corruptKeys: [] });
+      for (const entry of entries) await releaseInput(this.getSender(entry.kind), entry, null);
+    });
+  }
+
+  private readStoredEntries(): Promise<StoredEntries> {
+    return this.storage.readEntries(({ kind, input }) => {
+      const sender = this.sendersByKind[kind];
+      return sender !== undefined && (input === null || sender.isValidInput(input));
+    });
   }
 
   private setErrorReason(

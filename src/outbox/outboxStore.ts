@@ -9,7 +9,7 @@ import { Outbox, type OutboxState } from "@/outbox/Outbox";
 import { createSender, type RecordKind, type SendContext } from "@/outbox/RecordKind";
 import { warnStorageFailure } from "@/storage/storedValue";
 
-const SIGNED_OUT_STATE: OutboxState = { entries: [], corruptKeys: [], isLoaded: false };
+const SIGNED_OUT_STATE: OutboxState = { entries: [], corruptKeys: [], sendRequestCount: 0 };
 
 /** The outbox of the signed-in account. */
 export const outboxStore = proxy<{ outbox: Outbox | null; state: OutboxState }>({

@@ -178,6 +178,16 @@ describe("a refused entry", () => {
   });
 });
 
+it("removes all entries after they have been unloaded", async () => {
+  const { outbox, storage } = await startOutbox();
+  await outbox.enqueueWrite(buildSave("a"));
+  outbox.unloadEntries();
+
+  await outbox.removeAllEntries();
+
+  expect(storage.values.size).toBe(0);
+});
+
 it("removes all entries of one account only", async () => {
   const { outbox, storage } = await startOutbox();
   const other = await startOutbox({ storage, userId: "user-2" });

@@ -50,6 +50,25 @@ it("sends a queued catch on reconnect", async () => {
   expect(await screen.findByText("13.7 m³/s")).toBeVisible();
 });
 
+it("attempts a failing catch only once before the older ones", async () => {
+  const { handlers, setOnline, listInputs } = await renderQueuedCatch();
+  await act(() => queueSave(catchKind, buildCatchInput({ species: "Pike" })));
+  await act(() => queueSave(catchKind, buildCatchInput({ species: "Eel" })));
+  const { saveCatch } = buildCatchHandlers();
+  handlers.saveCatch = (input) =>
+    input.species === "Eel" ? Promise.reject(new ApiError("network", "Timeout")) : saveCatch(input);
+
+  await setOnline(true);
+
+  await waitFor(() =>
+    expect(listInputs("saveCatch").slice(0, 3)).toMatchObject([
+      { species: "Eel" },
+      { species: "Pike" },
+      { species: buildCatchInput().species },
+    ]),
+  );
+});
+
 it("sends a refused catch on request", async () => {
   const { handlers } = await openRefusedCatch();
   handlers.saveCatch = buildCatchHandlers().saveCatch;

@@ -2,7 +2,6 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { drainOutbox } from "@/outbox/drainOutbox";
-import { isEntryRefused } from "@/outbox/entry";
 import { openOutbox, outboxStore } from "@/outbox/outboxStore";
 import type { RecordKind } from "@/outbox/RecordKind";
 import { useServices } from "@/services/AppServices";
@@ -16,10 +15,7 @@ export function useOutboxRunner(kinds: RecordKind[], userId: string | null): voi
   const queryClient = useQueryClient();
   const isInForeground = useIsInForeground();
   const canSend = useIsOnline() && isInForeground;
-  // Changes with a new write or a retry, which reset the backoff, but not with a failed attempt.
-  const pendingTimes = useStore(outboxStore)
-    .state.entries.flatMap((entry) => (isEntryRefused(entry) ? [] : entry.queuedAt))
-    .join();
+  const { sendRequestCount } = useStore(outboxStore).state;
 
   useEffect(() => {
     if (userId !== null) return openOutbox(kinds, { queryClient, services, userId });
@@ -30,5 +26,5 @@ export function useOutboxRunner(kinds: RecordKind[], userId: string | null): voi
     const controller = new AbortController();
     void drainOutbox(outboxStore.outbox, controller.signal);
     return () => controller.abort();
-  }, [canSend, pendingTimes, userId]);
+  }, [canSend, sendRequestCount, userId]);
 }
