@@ -4,7 +4,7 @@ import { type DepartmentContact, saveContacts } from "@/functions/reports/contac
 export function buildTestContact(departmentCode: string): DepartmentContact {
   return {
     departmentCode,
-    serviceName: `Police de l’eau – ${DEPARTMENT_NAMES[departmentCode]}`,
+    serviceName: `Police de l'eau – ${DEPARTMENT_NAMES[departmentCode]}`,
     email: `sd${departmentCode.toLowerCase()}@example.test`,
   };
 }

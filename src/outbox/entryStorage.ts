@@ -26,6 +26,8 @@ export type EntryStorage = {
   removeKeys(keys: string[]): Promise<void>;
 };
 
+const KEY_PREFIX = "outbox:";
+
 const entrySchema = object({
   kind: string().required(),
   recordId: string().required(),
@@ -34,9 +36,22 @@ const entrySchema = object({
   errorReason: mixed(isApiErrorReason).nullable().defined(),
 }).strict();
 
+async function readValues(
+  storage: KeyValueStorage,
+  keyPrefix: string,
+): Promise<readonly [string, string | null][]> {
+  const keys = await storage.getAllKeys();
+  return storage.multiGet(keys.filter((key) => key.startsWith(keyPrefix)));
+}
+
+/** Returns the stored text of each entry of every account. */
+export async function readAllEntriesAsJson(storage: KeyValueStorage): Promise<string[]> {
+  return (await readValues(storage, KEY_PREFIX)).map(([, json]) => json ?? "");
+}
+
 /** Stores each entry of `userId` under its own key, so that a write is atomic and damage is local. */
 export function createEntryStorage(storage: KeyValueStorage, userId: string): EntryStorage {
-  const keyPrefix = `outbox:${userId}:`;
+  const keyPrefix = `${KEY_PREFIX}${userId}:`;
 
   function getKey({ kind, recordId }: Write): string {
     return `${keyPrefix}${kind}:${recordId}`;
@@ -46,10 +61,9 @@ export function createEntryStorage(storage: KeyValueStorage, userId: string): En
     getKey,
 
     async readEntries(isValidEntry) {
-      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
       const entries: OutboxEntry[] = [];
       const corruptKeys: string[] = [];
-      for (const [key, json] of await storage.multiGet(keys)) {
+      for (const [key, json] of await readValues(storage, keyPrefix)) {
         const [, entry] = attempt(() => entrySchema.validateSync(JSON.parse(json ?? "")));
         if (entry && isValidEntry(entry)) entries.push(entry);
         else corruptKeys.push(key);

@@ -1,9 +1,11 @@
-import { cloneDeep } from "es-toolkit";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { cloneDeep, isEqual } from "es-toolkit";
 import { type Href, router } from "expo-router";
 import { useEffect, useState } from "react";
 import { mixed, number, object, string } from "yup";
 
 import { useUserId } from "@/account/session";
+import { deleteUnusedPhotos } from "@/photos/deleteUnusedPhotos";
 import { useServices } from "@/services/AppServices";
 import type { PhotoService } from "@/services/photos/PhotoService";
 import { createPersistedStore } from "@/storage/persistedStore";
@@ -43,18 +45,24 @@ async function recoverCapture(photos: PhotoService, userId: string | null): Prom
   router.push(capture.formHref);
 }
 
-/** At start, reopens the form whose capture was interrupted. */
+/** At start, reopens the form whose capture was interrupted and deletes the photos of abandoned forms. */
 export function useCaptureRecovery(): void {
   const { photos } = useServices();
   const userId = useUserId();
+  // First, because `recoverCapture` clears the capture.
+  useEffect(() => {
+    const formValues = captureStore.capture?.formValues ?? {};
+    deleteUnusedPhotos(photos, AsyncStorage, formValues).catch(warnStorageFailure);
+  }, [photos]);
   useEffect(() => void recoverCapture(photos, userId), [photos, userId]);
 }
 
-/** Returns the interrupted capture to the form that `useCaptureRecovery` reopened, else null. */
-export function useRecoveredCapture(): RecoveredCapture | null {
+/** Returns the interrupted capture if it is this user's and came from `formHref`, else null. */
+export function useRecoveredCapture(formHref: Href): RecoveredCapture | null {
+  const userId = useUserId();
   const [capture] = useState(() => recoveredCapture);
   useEffect(() => {
     recoveredCapture = null;
   }, []);
-  return capture;
+  return capture?.userId === userId && isEqual(capture.formHref, formHref) ? capture : null;
 }

@@ -1,6 +1,6 @@
 import { attemptAsync, compact } from "es-toolkit";
 import type { Href } from "expo-router";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { useUserId } from "@/account/session";
 import {
@@ -19,22 +19,17 @@ export type PhotoPicker = {
   /** Returns one photo ID, or none after a cancellation or a failure. */
   takePhoto(formValues: object): Promise<string[]>;
   pickPhotos(formValues: object, maxCount: number): Promise<string[]>;
-  /** Leaves `photoIds` to the outbox. The form's other new photos are deleted when it closes. */
-  keepPhotos(photoIds: string[]): void;
 };
 
-/** Gives the form at `formHref` the camera and the photo library. */
+/**
+ * Gives the form at `formHref` the camera and the photo library. A photo that the form does not
+ * queue is deleted at the next start, by `deleteUnusedPhotos`.
+ */
 export function usePhotoPicker(formHref: Href): PhotoPicker {
   const { photos } = useServices();
   const userId = useUserId();
-  const recoveredCapture = useRecoveredCapture();
+  const recoveredCapture = useRecoveredCapture(formHref);
   const [status, setStatus] = useState<PhotoPickerStatus>("idle");
-  const [unsavedPhotoIds] = useState(() => new Set(recoveredCapture?.photoIds));
-
-  useEffect(
-    () => () => unsavedPhotoIds.forEach((photoId) => photos.deletePhoto(photoId)),
-    [photos, unsavedPhotoIds],
-  );
 
   /** `acquirePhotos` returns null if the camera permission is denied. */
   async function runCapture(
@@ -50,7 +45,6 @@ export function usePhotoPicker(formHref: Href): PhotoPicker {
       return [];
     }
     setStatus("idle");
-    photoIds.forEach((photoId) => unsavedPhotoIds.add(photoId));
     return photoIds;
   }
 
@@ -63,6 +57,5 @@ export function usePhotoPicker(formHref: Href): PhotoPicker {
     recoveredCapture,
     takePhoto: (formValues) => runCapture(formValues, openCamera),
     pickPhotos: (formValues, maxCount) => runCapture(formValues, () => photos.pickPhotos(maxCount)),
-    keepPhotos: (photoIds) => photoIds.forEach((photoId) => unsavedPhotoIds.delete(photoId)),
   };
 }

@@ -71,6 +71,21 @@ it("uploads a photo from the camera before the catch", async () => {
   expect(app.listInputs("uploadPhoto")).toMatchObject([{ id: photoIds[0] }]);
 });
 
+it("keeps an earlier photo when the system destroys the app during a capture", async () => {
+  const app = await openLocatedForm();
+  const { photos } = app.services;
+  await pressButton("Library");
+  await screen.findByText("Photos · 1/4");
+  photos.takePhoto.mockReturnValue(new Promise(() => undefined));
+  await pressButton("Camera");
+  await waitFor(() => expect(photos.takePhoto).toHaveBeenCalled());
+
+  await app.restartApp();
+
+  await screen.findByText("Photos · 1/4");
+  expect(photos.listPhotoIds()).toHaveLength(1);
+});
+
 it("offers no fifth photo", async () => {
   const { services } = await openLocatedForm();
   services.photos.pickPhotos.mockImplementation(async (maxCount) =>

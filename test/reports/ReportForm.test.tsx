@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { millisecondsInMinute } from "date-fns/constants";
 import { router } from "expo-router";
 
 import { ApiError } from "@/domain/api/ApiError";
@@ -18,9 +19,9 @@ function renderForm(options: Parameters<typeof renderApp>[0] = {}) {
   });
 }
 
-function expirePhoto() {
+function advanceClock(durationMs: number) {
   const getRealTime = Date.now;
-  jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + MAX_PHOTO_AGE_MS + 1);
+  jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + durationMs);
 }
 
 afterEach(() => jest.spyOn(Date, "now").mockRestore());
@@ -82,7 +83,7 @@ it("refuses a confirmation more than 10 minutes after the photo", async () => {
   await renderForm();
   await fillReportForm();
   await pressButton("Review report");
-  expirePhoto();
+  advanceClock(MAX_PHOTO_AGE_MS + 1);
 
   await pressButton("Send report");
 
@@ -149,11 +150,23 @@ it("stays open when the user declines to discard the report", async () => {
 });
 
 describe("photo", () => {
-  it("is deleted with a discarded report", async () => {
+  it("is too old after 10 minutes on the camera's preview screen", async () => {
+    const { photos } = (await renderForm()).services;
+    photos.takePhoto.mockImplementation(async () => {
+      advanceClock(MAX_PHOTO_AGE_MS + millisecondsInMinute);
+      return photos.addPhoto();
+    });
+
+    await pressButton("Take a photo");
+
+    expect(await screen.findByText("The photo is too old.")).toBeVisible();
+  });
+
+  it("is deleted at the next start if its report was not sent", async () => {
     const app = await renderForm();
     await fillReportForm();
 
-    await act(async () => router.back());
+    await app.restartApp();
 
     await waitFor(() => expect(app.services.photos.listPhotoIds()).toEqual([]));
   });
@@ -175,19 +188,36 @@ describe("photo", () => {
 
     expect(await screen.findByText(/The photo couldn't be added/)).toBeVisible();
   });
+});
 
-  it("returns with the form after the system destroys the app during the capture", async () => {
+describe("after the system destroys the app during a capture", () => {
+  async function startCapture() {
     const app = await renderForm();
     const { photos } = app.services;
     photos.takePhoto.mockReturnValue(new Promise(() => undefined));
-    photos.recoverPendingPhotos.mockResolvedValue([photos.addPhoto()]);
+    photos.recoverPendingPhotos.mockImplementation(async () => [photos.addPhoto()]);
     fireEvent.changeText(await screen.findByLabelText("Note (optional)"), "Forte odeur");
     fireEvent.press(screen.getByText("Take a photo"));
     await waitFor(() => expect(photos.takePhoto).toHaveBeenCalled());
+    return app;
+  }
+
+  it("reopens the form with its photo and note", async () => {
+    const app = await startCapture();
 
     await app.restartApp();
 
     expect(await screen.findByText(/^Taken at/)).toBeVisible();
     expect(screen.getByLabelText("Note (optional)")).toHaveDisplayValue("Forte odeur");
+  });
+
+  it("does not fill another form with the report's values", async () => {
+    const app = await startCapture();
+    await app.restartApp({ location: { permission: "denied" } });
+    await screen.findByText("Your location is needed");
+
+    await act(async () => router.replace("/catch/new"));
+
+    expect(await screen.findByLabelText("Note")).toHaveDisplayValue("");
   });
 });

@@ -13,7 +13,7 @@ it("shows each report's state and recipient service", async () => {
   await renderApp({ path: "/reports", status: "premium", handlers });
 
   expect(await screen.findByRole("button", { name: /Foam/ })).toHaveTextContent(
-    /Sent.*Police de l’eau – Ain/,
+    /Sent.*Police de l'eau – Ain/,
   );
 });
 
@@ -113,6 +113,16 @@ describe("a report queued offline", () => {
     await app.setOnline(true);
 
     await waitFor(() => expect(app.services.photos.listPhotoIds()).toEqual([]));
+  });
+
+  it("closes its screen when it is discarded", async () => {
+    const app = await queueReport();
+    app.handlers.submitReport = () => Promise.reject(new ApiError("no-department", "Abroad"));
+    await app.setOnline(true);
+
+    await pressButton("Discard");
+
+    await waitFor(() => expect(app.getPathname()).toBe("/"));
   });
 
   it("shows the reason when the server refuses it", async () => {

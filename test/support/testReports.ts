@@ -33,7 +33,7 @@ export function buildReport(overrides: Partial<PollutionReport> = {}): Pollution
     photoUrl: "https://media.example.test/photo.jpg",
     departmentCode: "01",
     nearbyDepartmentCodes: [],
-    serviceNames: ["Police de l’eau – Ain"],
+    serviceNames: ["Police de l'eau – Ain"],
     state: "sent",
     failure: null,
     sentAt: TAKEN_AT + 120_000,

@@ -8,7 +8,7 @@ import type { PollutionReport, PollutionType } from "@/domain/reports/report";
 import type { DepartmentContact } from "@/functions/reports/contacts";
 
 const TYPE_LABELS: Record<PollutionType, string> = {
-  oilFilm: "Film d’hydrocarbures",
+  oilFilm: "Film d'hydrocarbures",
   deadFish: "Poissons morts",
   foam: "Mousse",
   discharge: "Rejet",
@@ -69,7 +69,7 @@ export function buildReportMail(input: ReportMailInput): SendMailOptions {
   const lines = [
     "Bonjour,",
     "",
-    "Un témoin vous signale une pollution de cours d’eau avec l’application Amont.",
+    "Un témoin vous signale une pollution de cours d'eau avec l'application Amont.",
     "",
     `Type : ${typeLabel}`,
     `Photo jointe, prise le ${formatLocalTime(report)} (heure locale)`,
@@ -78,9 +78,9 @@ export function buildReportMail(input: ReportMailInput): SendMailOptions {
     ...formatNote(report.note),
     reporterEmail
       ? `Pour joindre le témoin, répondez à ce message ou écrivez à ${reporterEmail}`
-      : "Le témoin n’a pas souhaité communiquer son adresse.",
+      : "Le témoin n'a pas souhaité communiquer son adresse.",
     "",
-    "L’heure et la position proviennent du téléphone du témoin. Amont ne vérifie pas les faits.",
+    "L'heure et la position proviennent du téléphone du témoin. Amont ne vérifie pas les faits.",
     `Référence : ${report.id}`,
   ];
   return {

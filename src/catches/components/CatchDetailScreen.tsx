@@ -9,8 +9,9 @@ import { CatchMap } from "@/catches/components/CatchMap";
 import { CatchUnavailable } from "@/catches/components/CatchUnavailable";
 import { ConditionsSection } from "@/catches/components/ConditionsSection";
 import { PhotoGallery } from "@/catches/components/PhotoGallery";
-import { useDisplayedCatch } from "@/catches/hooks/useDisplayedCatch";
+import { useCatches } from "@/catches/hooks/useCatches";
 import { EntryNotice } from "@/outbox/components/EntryNotice";
+import { useDisplayedRecord } from "@/outbox/hooks/useDisplayedRecord";
 import { queueDeletion } from "@/outbox/outboxStore";
 import { LapsedBanner } from "@/premium/components/LapsedBanner";
 import { useAccess } from "@/premium/hooks/useAccess";
@@ -27,7 +28,8 @@ export function CatchDetailScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation(["catches", "common"]);
   const { dialogs } = useServices();
   const canEdit = useAccess() === "premium";
-  const { record, query } = useDisplayedCatch(id);
+  const { catches, query } = useCatches();
+  const record = useDisplayedRecord(catches.find((item) => item.id === id));
   const deletion = useMutation({ mutationFn: () => queueDeletion(catchKind, id) });
   if (!record) return <CatchUnavailable query={query} />;
 

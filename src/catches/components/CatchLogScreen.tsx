@@ -22,7 +22,7 @@ export function CatchLogScreen(): ReactNode {
         <IconButton
           icon="share-outline"
           label={t("export.title")}
-          onPress={() => router.push("/catch/export")}
+          onPress={() => router.navigate("/catch/export")}
         />
       )}
       {(access === "premium" || access === "lapsed") && (

@@ -58,7 +58,7 @@ export function ConditionsSection({ record }: { record: CatchItem }): ReactNode 
             title={riverName}
             subtitle={stationName}
             onPress={() =>
-              router.push({ pathname: "/station/[code]", params: { code: stationCode } })
+              router.navigate({ pathname: "/station/[code]", params: { code: stationCode } })
             }
           />
         </RowGroup>

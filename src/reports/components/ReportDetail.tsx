@@ -5,6 +5,7 @@ import { MapCard } from "@/map/components/MapCard";
 import { PinMarker } from "@/map/components/PinMarker";
 import { getEnclosingRegion } from "@/map/region";
 import { EntryNotice } from "@/outbox/components/EntryNotice";
+import { useDisplayedRecord } from "@/outbox/hooks/useDisplayedRecord";
 import { DeliveryNotice } from "@/reports/components/DeliveryNotice";
 import { RecipientRow } from "@/reports/components/RecipientRow";
 import { ReportSummary } from "@/reports/components/ReportSummary";
@@ -18,7 +19,7 @@ import { closeScreen } from "@/ui/layout/closeScreen";
 export function ReportDetail({ reportId }: { reportId: string }): ReactNode {
   const { t } = useTranslation(["reports", "common"]);
   const { reports, query } = useReports();
-  const report = reports.find(({ id }) => id === reportId);
+  const report = useDisplayedRecord(reports.find(({ id }) => id === reportId));
 
   if (!report) {
     if (query.isPending) return <SkeletonCards cardHeight={220} cardCount={2} />;

@@ -18,7 +18,7 @@ export function ReportList(): ReactNode {
   const { t } = useTranslation("reports");
   const { reports, query } = useReports();
   const refreshControl = useRefreshControl(query.refetch);
-  const openForm = useGatedAction("premium", () => router.push("/reports/new"));
+  const openForm = useGatedAction("premium", () => router.navigate("/reports/new"));
   const newReportAction = { label: t("newReport"), onPress: openForm };
 
   if (query.data && reports.length === 0) {

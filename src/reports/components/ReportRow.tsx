@@ -23,7 +23,7 @@ export function ReportRow({ report }: { report: ReportItem }): ReactNode {
   const { formatDayAndTime } = useFormatters();
   const timeText = useClockSelector((now) => formatDayAndTime(report.takenAt, now));
   return (
-    <Touchable onPress={() => router.push(`/reports/${report.id}`)} style={styles.row}>
+    <Touchable onPress={() => router.navigate(`/reports/${report.id}`)} style={styles.row}>
       <View style={styles.summary}>
         <PhotoImage id={report.photoId} url={report.photoUrl} style={styles.photo} />
         <View style={styles.labels}>

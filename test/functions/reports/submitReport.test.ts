@@ -34,7 +34,7 @@ it("returns the report as sent, with its recipient service", async () => {
   await expect(submitTestReport(user)).resolves.toMatchObject({
     state: "sent",
     sentAt: START_TIME,
-    serviceNames: ["Police de l’eau – Ain"],
+    serviceNames: ["Police de l'eau – Ain"],
   });
 });
 
@@ -50,7 +50,7 @@ it("previews the departments and services of a position", async () => {
   await expect(user.call("getReportRouting", GUILHERAND)).resolves.toEqual({
     departmentCode: "07",
     nearbyDepartmentCodes: ["26"],
-    serviceNames: ["Police de l’eau – Ardèche", "Police de l’eau – Drôme"],
+    serviceNames: ["Police de l'eau – Ardèche", "Police de l'eau – Drôme"],
   });
 });
 

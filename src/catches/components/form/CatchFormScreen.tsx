@@ -66,7 +66,6 @@ export function CatchFormScreen({ record }: { record?: LocalCatch }): ReactNode 
     const editedAt = Math.max(Date.now(), (record?.editedAt ?? 0) + 1);
     saving.mutate(convertToInput(values, editedAt), {
       onSuccess() {
-        picker.keepPhotos(values.photoIds);
         disableGuard();
         closeScreen();
       },

@@ -40,12 +40,7 @@ export function FishFields(): ReactNode {
           contentContainerStyle={styles.chips}
         >
           {suggestions.map((name) => (
-            <Chip
-              key={name}
-              label={name}
-
-              onPress={() => setSpecies(name)}
-            />
+            <Chip key={name} label={name} onPress={() => setSpecies(name)} />
           ))}
         </ScrollView>
       )}

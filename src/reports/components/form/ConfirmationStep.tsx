@@ -18,9 +18,9 @@ import { Banner, ErrorBanner } from "@/ui/feedback/Banner";
 import { useIsOnline } from "@/ui/hooks/useIsOnline";
 import { ScrollScreen } from "@/ui/layout/ScrollScreen";
 
-type Props = { draft: ReportDraft; onEdit(): void; onConfirm(): void };
+type Props = { draft: ReportDraft; onEdit(): void };
 
-export function ConfirmationStep({ draft, onEdit, onConfirm }: Props): ReactNode {
+export function ConfirmationStep({ draft, onEdit }: Props): ReactNode {
   const { t } = useTranslation(["reports", "common"]);
   const { backend } = useServices();
   const navigation = useNavigation();
@@ -40,7 +40,6 @@ export function ConfirmationStep({ draft, onEdit, onConfirm }: Props): ReactNode
       if (isPhotoExpired(draft.takenAt, confirmedAt)) {
         throw new ApiError("photo-expired", "takenAt is more than 10 minutes before confirmedAt");
       }
-      onConfirm();
       await queueSave(reportKind, { ...draft, confirmedAt });
     },
     onSuccess: () => router.replace(`/reports/${draft.id}`),

@@ -21,8 +21,10 @@ export function PhotoField({ picker }: { picker: PhotoPicker }): ReactNode {
   const isBusy = picker.status === "busy";
 
   async function takePhoto(): Promise<void> {
+    // Not the time at which the camera returns: a photo can wait on its preview screen for hours.
+    const takenAt = Date.now();
     const [photoId] = await picker.takePhoto(values);
-    if (photoId) await setValues((current) => ({ ...current, photoId, takenAt: Date.now() }));
+    if (photoId) await setValues((current) => ({ ...current, photoId, takenAt }));
   }
 
   return (

@@ -38,13 +38,7 @@ export function ReportForm(): ReactNode {
       lon,
       accuracyMetres,
     };
-    return (
-      <ConfirmationStep
-        draft={draft}
-        onEdit={() => setIsConfirming(false)}
-        onConfirm={() => picker.keepPhotos([draft.photoId])}
-      />
-    );
+    return <ConfirmationStep draft={draft} onEdit={() => setIsConfirming(false)} />;
   }
   return (
     <FormikProvider value={form}>
