@@ -47,7 +47,7 @@ export async function createTestUser(
   });
   const pushToken = randomUUID();
   await getUserRef(uid).set({
-    ...buildNewUser(uid, "Truite 4821", now),
+    ...buildNewUser({ id: uid, email, pseudonym: "Truite 4821" }, now),
     pushToken: { value: pushToken, platform: "android" },
     language: "en",
   });

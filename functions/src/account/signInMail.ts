@@ -6,7 +6,7 @@ const MAIL_TEXTS = {
     subject: "est votre code Amont",
     instruction: "Saisissez ce code dans Amont :",
     validity: `Il est valable ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Ne le communiquez à personne.`,
-    notice: "Vous n’avez rien demandé ? Vous pouvez ignorer ce message.",
+    notice: "Vous n'avez rien demandé ? Vous pouvez ignorer ce message.",
   },
   en: {
     subject: "is your Amont code",

@@ -14,16 +14,18 @@ import { buildNewUser, getUserRef } from "@/functions/firestore/users";
 async function findOrCreateAccount(email: string, now: number): Promise<string> {
   const authUser = await findAuthUser(email);
   if (authUser) {
-    const userSnapshot = await getUserRef(authUser.uid).get();
-    if (authUser.emailVerified && userSnapshot.exists) return authUser.uid;
+    const user = (await getUserRef(authUser.uid).get()).data();
+    if (authUser.emailVerified && user?.email === email) return user.id;
 
-    // Firebase's public API lets anyone register any address. The owner gets a new uid, so that
-    // no password or token of that registration refers to the owner's account.
+    // Firebase's public API lets anyone register any address, or move an account to it. The owner
+    // gets a new uid, so that no password or token of that Auth user refers to the owner's account.
     await enqueueDeletion(authUser.uid, now);
     await deleteAuthUser(authUser.uid);
   }
   const { uid } = await getAuth().createUser({ email, emailVerified: true });
-  await getUserRef(uid).create(buildNewUser(uid, generatePseudonym(), now));
+  await getUserRef(uid).create(
+    buildNewUser({ id: uid, email, pseudonym: generatePseudonym() }, now),
+  );
   return uid;
 }
 

@@ -11,5 +11,6 @@ export async function findCaller(auth: CallableRequest["auth"]): Promise<User | 
   if (!auth?.token.email_verified) return null;
   const user = (await getUserRef(auth.uid).get()).data();
   if (!user || secondsToMilliseconds(auth.token.auth_time) < user.sessionsValidFrom) return null;
+  if (auth.token.email && auth.token.email !== user.email) return null;
   return user;
 }

@@ -11,6 +11,8 @@ import type { PushToken } from "@/domain/notifications/push";
 import { createConverter } from "@/functions/firestore/converter";
 
 export type User = Account & {
+  /** The address that created the account. Firebase's public API can change the Auth user's. */
+  email: string;
   pushToken: PushToken | null;
   /** The language and IANA time zone in which pushes are written. */
   language: Language;
@@ -19,10 +21,12 @@ export type User = Account & {
   sessionsValidFrom: number;
 };
 
-export function buildNewUser(id: string, pseudonym: string, now: number): User {
+export function buildNewUser(
+  identity: Pick<User, "id" | "email" | "pseudonym">,
+  now: number,
+): User {
   return {
-    id,
-    pseudonym,
+    ...identity,
     createdAt: now,
     isPremium: false,
     premiumUntil: null,

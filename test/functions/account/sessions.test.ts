@@ -1,7 +1,7 @@
 import { getAuth } from "firebase-admin/auth";
 
 import { createDirectClient } from "@/dev/backend/directClient";
-import { callAuthApi, createEmail } from "@/test/support/authApi";
+import { createEmail } from "@/test/support/authApi";
 import { createSession, signInWithCode } from "@/test/support/signIn";
 import { startTestServer, type TestServer } from "@/test/support/testServer";
 
@@ -116,11 +116,32 @@ describe("an address that a stranger registered with a password", () => {
   });
 });
 
-it("does not open a stranger's account that was renamed to the owner's address", async () => {
-  const stranger = await signInWithCode(server, createEmail());
-  await callAuthApi("update", { idToken: stranger.idToken, email });
+describe("a stranger's account that was moved to an address whose owner confirmed the change", () => {
+  const password = "stranger password";
+  let strangerId: string;
 
-  const owner = await signInWithCode(server, email);
+  beforeEach(async () => {
+    strangerId = (await signInWithCode(server, createEmail(), password)).userId;
+    await getAuth().updateUser(strangerId, { email, emailVerified: true });
+  });
 
-  expect(owner.userId).not.toBe(stranger.userId);
+  it("is not the account that the owner's code opens", async () => {
+    const owner = await signInWithCode(server, email);
+
+    expect(owner.userId).not.toBe(strangerId);
+  });
+
+  it("rejects the stranger's password after the owner signs in", async () => {
+    await signInWithCode(server, email);
+
+    await expect(signInWithPassword(password)).rejects.toThrow("INVALID_PASSWORD");
+  });
+
+  it("is not opened by a password that the owner set through Firebase's reset link", async () => {
+    await getAuth().updateUser(strangerId, { password: "owner password" });
+
+    const session = await signInWithPassword("owner password");
+
+    await expect(session.call("getAccount", null)).rejects.toMatchObject(UNAUTHENTICATED);
+  });
 });

@@ -22,7 +22,7 @@ async function saveRecord(path: string, photoIds: string[]) {
     services,
     now,
     ipAddress: "127.0.0.1",
-    user: buildNewUser(user.id, "Ombre", now),
+    user: buildNewUser({ id: user.id, email: user.email, pseudonym: "Ombre" }, now),
   };
   const photos = await getFirestore().runTransaction((transaction) =>
     setRecordPhotos(context, transaction, { path }, photoIds),
