@@ -13,27 +13,42 @@ const ABBREVIATIONS = new Map([
   ["ste", "sainte"],
 ]);
 
-function extractTerms(text: string): string[] {
-  const words = splitSearchWords(text);
-  const significantWords = words.filter((word) => !ARTICLES.has(word));
-  // On its own, "le" is the start of "Lez" rather than an article.
-  return significantWords.length > 0 ? significantWords : words.slice(-1);
+/** A label need not contain these: "rivière d'Ain" is the Ain, and "e" can be the start of "en". */
+const OPTIONAL_WORDS = new Set(["e", "fleuve", "riviere"]);
+
+/** Keeps the last word if none would remain: on its own, "le" is the start of "Lez". */
+function removeWords(words: string[], ignoredWords: Set<string>): string[] {
+  const remainingWords = words.filter((word) => !ignoredWords.has(word));
+  return remainingWords.length > 0 ? remainingWords : words.slice(-1);
+}
+
+/** Returns each elision in `words` as it is typed without its apostrophe: "dain", "leure". */
+function listElisions(words: string[]): string[] {
+  const elisions = words.join(" ").match(/\b[dl] \w+/g) ?? [];
+  return elisions.map((elision) => elision.replace(" ", ""));
+}
+
+function expandAbbreviation(term: string): string {
+  return ABBREVIATIONS.get(term) ?? term;
 }
 
 function buildKey(terms: string[]): string {
-  return ` ${terms.map((term) => ABBREVIATIONS.get(term) ?? term).join(" ")} `;
+  return ` ${terms.map(expandAbbreviation).join(" ")} `;
 }
 
 export function buildSearchIndex(stations: Station[]): SearchIndex {
   return stations
     .map((station) => {
-      const riverTerms = extractTerms(station.river);
-      const otherTerms = [...extractTerms(station.name), station.code.toLowerCase()];
+      const riverWords = splitSearchWords(station.river);
+      const nameWords = splitSearchWords(station.name);
+      const riverTerms = removeWords(riverWords, ARTICLES);
+      const nameTerms = removeWords(nameWords, ARTICLES);
+      const aliases = [station.code.toLowerCase(), ...listElisions([...riverWords, ...nameWords])];
       return {
         station,
         riverKey: buildKey([...riverTerms].sort()),
-        // The two spaces after the river sort "Sèvre" before "Sèvre Niortaise".
-        searchKey: buildKey(riverTerms) + buildKey(otherTerms),
+        // The two spaces between the keys sort "Sèvre" before "Sèvre Niortaise".
+        searchKey: buildKey(riverTerms) + buildKey(nameTerms) + buildKey(aliases),
       };
     })
     .sort((first, second) => (first.searchKey < second.searchKey ? -1 : 1));
@@ -46,21 +61,25 @@ export function buildSearchIndex(stations: Station[]): SearchIndex {
  */
 export function searchStations(index: SearchIndex, query: string): Station[] {
   if (query.trim() === "") return index.map(({ station }) => station);
-  const terms = extractTerms(query).sort();
+  const terms = removeWords(splitSearchWords(query), ARTICLES).sort();
   if (terms.length === 0) return [];
   const queryKey = buildKey(terms);
   const words = terms.map((term) => buildKey([term]));
   const prefixes = terms.map((term) => ` ${term}`);
 
   function getRank({ riverKey, searchKey }: IndexEntry): number {
+    const isInRiver = (text: string): boolean => riverKey.includes(text);
     if (riverKey === queryKey) return 0;
-    if (words.some((word) => riverKey.includes(word))) return 1;
-    if (prefixes.some((prefix) => riverKey.includes(prefix))) return 2;
-    return words.every((word) => searchKey.includes(word)) ? 3 : 4;
+    if (words.some(isInRiver)) return prefixes.every(isInRiver) ? 1 : 2;
+    if (prefixes.some((prefix) => searchKey.startsWith(prefix))) return 3;
+    if (prefixes.some(isInRiver)) return 4;
+    return words.every((word) => searchKey.includes(word)) ? 5 : 6;
   }
 
   // The second alternative is the expanded abbreviation: "st" finds Strasbourg and Saint-Dié.
-  const patterns = terms.map((term) => new RegExp(` ${term}|${buildKey([term])}`));
+  const patterns = removeWords(terms, OPTIONAL_WORDS).map(
+    (term) => new RegExp(` ${term}| ${expandAbbreviation(term)}`),
+  );
   return index
     .filter(({ searchKey }) => patterns.every((pattern) => pattern.test(searchKey)))
     .map((entry) => ({ station: entry.station, rank: getRank(entry) }))

@@ -4,7 +4,7 @@ import type { Position } from "@/domain/geo/position";
 
 export type Station = Position & {
   code: string;
-  /** The town, then the locality if there is one: "Germagnat · Lasserra". */
+  /** The town, then any locality or river branch: "Germagnat · Lasserra". */
   name: string;
   /** With its article: "L'Ain". */
   river: string;

@@ -13,7 +13,7 @@ export function listDepartmentOptions(stations: Station[], query: string): Depar
   const options = Object.entries(DEPARTMENT_NAMES)
     .map(([code, name]) => ({ code, name, stationCount: stationCounts[code] ?? 0 }))
     .filter(({ code, name, stationCount }) => {
-      const searchText = splitSearchWords(`${code} ${name}`).join(" ");
+      const searchText = splitSearchWords(`${code} ${name}`).join("");
       return stationCount > 0 && queryWords.every((word) => searchText.includes(word));
     });
   // Corsica's 2A and 2B take the position of the former department 20.

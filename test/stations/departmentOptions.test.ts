@@ -20,6 +20,6 @@ it("counts the stations of a department", () => {
   ]);
 });
 
-it("matches a name without its accents and punctuation", () => {
-  expect(listDepartmentOptions(STATIONS, "cote d or")).toMatchObject([{ code: "21" }]);
+it.each(["cote d or", "cote dor"])("matches Côte-d'Or with %s", (query) => {
+  expect(listDepartmentOptions(STATIONS, query)).toMatchObject([{ code: "21" }]);
 });

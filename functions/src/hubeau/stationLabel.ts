@@ -1,12 +1,12 @@
-import { upperFirst, without } from "es-toolkit";
+import { uniq, upperFirst } from "es-toolkit";
 
 export type StationLabel = {
   /** Empty if the label names no river. */
   river: string;
-  /** The town, then the locality if there is one. */
+  /** The town, its localities, then the branch, spring or local name of the river. */
   nameParts: string[];
-  /** The river's branch, the operator or the instrument: what tells apart two gauges of a town. */
-  qualifiers: string[];
+  /** The operator or the instrument, which distinguishes two gauges of a town. May be empty. */
+  suffix: string;
 };
 
 const OUTSIDE_BRACKETS = String.raw`(?![^[]*\])`;
@@ -18,6 +18,9 @@ const ADDITIONAL_TOWNS = / et (?:à|au|aux) [^[\]]+/g;
 
 /** A nested pair always ends its parent: "[Le canal de Corbère [sortie du barrage]]". */
 const BRACKETED_TEXT = /\[([^[\]]*)[^\]]*\]+/g;
+
+/** "L'Ance [du Sud]" is the name of one river. */
+const RIVER_NAME_COMPLEMENT = /\[((?:de |du |d')[^[\]]*)\]/;
 
 /** "au Mans" stands for "à Le Mans". */
 const CONTRACTED_ARTICLES: Record<string, string> = { au: "Le ", aux: "Les " };
@@ -32,11 +35,15 @@ function removeAnnotations(text: string): string {
   return upperFirst(mainText || collapseSpaces(text.replace(BRACKETED_TEXT, "$1")));
 }
 
+/** Returns the bracketed parts of `text`, except those that repeat its main part. */
 function listAnnotations(text: string): string[] {
-  return (text.match(BRACKETED_TEXT) ?? []).map(removeAnnotations);
+  const mainText = removeAnnotations(text);
+  return (text.match(BRACKETED_TEXT) ?? [])
+    .map(removeAnnotations)
+    .filter((annotation) => !mainText.includes(annotation));
 }
 
-/** Parses "<river> à <town> [locality] - <suffix>". Returns null for a label of another form. */
+/** Parses "<river> [branch] à <town> [locality] - <suffix>". Returns null for any other form. */
 export function parseStationLabel(label: string): StationLabel | null {
   const [head = "", ...suffixes] = collapseSpaces(label).split(SUFFIX_SEPARATOR);
   const match = RIVER_AND_LOCATION.exec(head.replace(ADDITIONAL_TOWNS, " "));
@@ -44,12 +51,10 @@ export function parseStationLabel(label: string): StationLabel | null {
 
   const [, riverText = "", preposition = "", location = ""] = match;
   const town = (CONTRACTED_ARTICLES[preposition] ?? "") + removeAnnotations(location);
-  const localities = listAnnotations(location).filter((locality) => !town.includes(locality));
-  const river = removeAnnotations(riverText);
-  const suffix = upperFirst(suffixes.join(", ").replace(BRACKETED_TEXT, "($1)"));
+  const annotatedRiver = riverText.replace(RIVER_NAME_COMPLEMENT, "$1");
   return {
-    river,
-    nameParts: [town, ...localities],
-    qualifiers: without([...listAnnotations(riverText), suffix], river, ""),
+    river: removeAnnotations(annotatedRiver),
+    nameParts: uniq([town, ...listAnnotations(location), ...listAnnotations(annotatedRiver)]),
+    suffix: upperFirst(suffixes.join(", ").replace(BRACKETED_TEXT, "($1)")),
   };
 }

@@ -41,7 +41,7 @@ function readPosition(row: StationRow): Position {
 }
 
 function readLabel(row: StationRow): StationLabel {
-  const fallbackLabel = { river: "", nameParts: [row.libelle_station], qualifiers: [] };
+  const fallbackLabel = { river: "", nameParts: [row.libelle_station], suffix: "" };
   return (
     parseStationLabel(row.libelle_station) ??
     parseStationLabel(row.libelle_site ?? "") ??
@@ -51,7 +51,7 @@ function readLabel(row: StationRow): StationLabel {
 
 function parseRow(row: unknown): { station: Station; fullName: string } | null {
   if (!rowSchema.isValidSync(row, { strict: true })) return null;
-  const { river, nameParts, qualifiers } = readLabel(row);
+  const { river, nameParts, suffix } = readLabel(row);
   return {
     station: {
       code: row.code_station,
@@ -62,12 +62,12 @@ function parseRow(row: unknown): { station: Station; fullName: string } | null {
       ...readPosition(row),
       active: row.en_service,
     },
-    fullName: uniq([...nameParts, ...qualifiers]).join(NAME_SEPARATOR),
+    fullName: uniq(compact([...nameParts, suffix])).join(NAME_SEPARATOR),
   };
 }
 
 /**
- * Converts the referentiel's `rows`, skipping incomplete ones. A name keeps its qualifiers
+ * Converts the referentiel's `rows`, skipping incomplete ones. A name keeps its suffix
  * only where two stations in service would otherwise look the same.
  */
 export function parseStations(rows: unknown[]): Station[] {

@@ -2,6 +2,10 @@ import fc from "fast-check";
 
 import { buildSearchIndex, searchStations } from "@/domain/stations/search";
 
+function buildStation([code, river, name]) {
+  return { code, river, name, departmentCode: "01", lat: 0, lon: 0, active: true };
+}
+
 const STATIONS = [
   ["A000000001", "Le Rhin", "Strasbourg"],
   ["A000000002", "La Meurthe", "Saint-Dié-des-Vosges"],
@@ -13,15 +17,11 @@ const STATIONS = [
   ["V271201001", "L'Ain", "Pont-d'Ain"],
   ["Y000000001", "Le Lez", "Montpellier"],
   ["H000000001", "Le Grand Morin", "Pommeuse"],
-].map(([code, river, name]) => ({
-  code,
-  river,
-  name,
-  departmentCode: "01",
-  lat: 0,
-  lon: 0,
-  active: true,
-}));
+  ["Q000000001", "Le Gave d'Oloron", "Oloron-Sainte-Marie · Pont SNCF"],
+  ["Q000000002", "Le Gave de Pau", "Orthez"],
+  ["Y000000002", "L'Arc", "Aix-en-Provence"],
+  ["A000000003", "La Mortagne", "Gerbéviller"],
+].map(buildStation);
 
 const index = buildSearchIndex(STATIONS);
 
@@ -35,6 +35,10 @@ it.each([
   ["case and spaces", "  SAÔNE ", "La Saône"],
   ["hyphens", "saint die des vosges", "La Meurthe"],
   ["a typographic apostrophe", "l’œuf", "L'Œuf"],
+  ["a missing apostrophe", "gave doloron", "Le Gave d'Oloron"],
+  ["the word rivière", "rivière Saône", "La Saône"],
+  ["a half-typed article", "aix e", "L'Arc"],
+  ["the gender of st", "st marie", "Le Gave d'Oloron"],
   ["a ligature", "oeuf", "L'Œuf"],
   ["a wrong article", "le saone", "La Saône"],
   ["word order", "morin grand", "Le Grand Morin"],
@@ -48,8 +52,16 @@ it("ranks the exact river, then longer rivers, then towns", () => {
   expect(searchRivers("ain")).toEqual(["L'Ain", "L'Ainan", "Le Suran", "La Sologne"]);
 });
 
+it("ranks first the river that matches every word", () => {
+  expect(searchRivers("gave de p")).toEqual(["Le Gave de Pau", "Le Gave d'Oloron"]);
+});
+
+it("ranks first the river that starts with a half-typed word", () => {
+  expect(searchRivers("mor")).toEqual(["La Mortagne", "Le Grand Morin"]);
+});
+
 it("reads st both as saint and as the start of a word", () => {
-  expect(searchRivers("st")).toEqual(["L'Ainan", "La Meurthe", "Le Rhin"]);
+  expect(searchRivers("st")).toEqual(["L'Ainan", "La Meurthe", "Le Gave d'Oloron", "Le Rhin"]);
 });
 
 it("reads a lone article as the start of a word", () => {

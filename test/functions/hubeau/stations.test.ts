@@ -18,7 +18,9 @@ it.each([
   ["L'Argens aux Arcs - RN 7", "L'Argens", "Les Arcs"],
   ["la Vie à la Chapelle-Palluau", "La Vie", "La Chapelle-Palluau"],
   ["Le Rhin en Allemagne [Maxau]", "Le Rhin", "Allemagne · Maxau"],
-  ["L'Urugne [Saint Frézal Bas - source] à la Canourgue", "L'Urugne", "La Canourgue"],
+  ["L'Arre [Source Isis - Affluent] à Avèze", "L'Arre", "Avèze · Source Isis - Affluent"],
+  ["Le Gave d'Oloron [Le Gave d'Ossau] à Laruns", "Le Gave d'Oloron", "Laruns · Le Gave d'Ossau"],
+  ["Le Dourdou [de Camarès] à Camarès", "Le Dourdou de Camarès", "Camarès"],
   ["Le canal de Nantes à Brest à Redon", "Le canal de Nantes à Brest", "Redon"],
   ["La Marne à Noisiel et à Gournay-sur-Marne", "La Marne", "Noisiel"],
   ["L'Odet à Quimper [Moulin au Duc]", "L'Odet", "Quimper · Moulin au Duc"],
@@ -45,13 +47,13 @@ it("keeps the suffixes of two stations that would look the same", () => {
   ]);
 });
 
-it("tells apart two branches of a river in one town", () => {
+it("omits a suffix that repeats the name", () => {
   const stations = parseStations([
-    { ...ROW, libelle_station: "La Couze d'Ardes à Madriat" },
-    { ...ROW, libelle_station: "La Couze d'Ardes [dérivation] à Madriat" },
+    { ...ROW, libelle_station: "La Loire à Orléans - Orléans" },
+    { ...ROW, libelle_station: "La Loire à Orléans - Quai du Roi" },
   ]);
 
-  expect(stations.map(({ name }) => name)).toEqual(["Madriat", "Madriat · Dérivation"]);
+  expect(stations[0].name).toBe("Orléans");
 });
 
 it.each([
