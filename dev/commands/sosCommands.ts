@@ -13,7 +13,7 @@ import { type DistressAlert, getDistressCollection } from "@/functions/sos/distr
 
 const countSchema = number().label("count").integer().min(1).max(20).default(2);
 
-function parseCentre([lat, lon]: string[]): Position {
+function parseCenter([lat, lon]: string[]): Position {
   return lat === undefined ? DEV_POSITION : positionSchema.validateSync({ lat, lon });
 }
 
@@ -32,9 +32,9 @@ export const sosCommands: DevCommand[] = [
     parameters: "[count] [lat lon]",
     description: "Place visible users around a position for 15 minutes",
     async run({ services }, [count, ...coordinates]) {
-      const centre = parseCentre(coordinates);
+      const center = parseCenter(coordinates);
       const positions = range(countSchema.validateSync(count)).map((index) =>
-        offsetPosition(centre, 2_400 + (index % 3) * 1_000, 15 + index * 170),
+        offsetPosition(center, 2_400 + (index % 3) * 1_000, 15 + index * 170),
       );
       return Promise.all(positions.map((position) => createVisibleUser(services, position)));
     },
@@ -44,7 +44,7 @@ export const sosCommands: DevCommand[] = [
     parameters: "[lat lon]",
     description: 'Send an SOS from 2 km away; turn on "Visible to others" on the Map first',
     async run({ services }, coordinates) {
-      const position = offsetPosition(parseCentre(coordinates), 2_000, 45);
+      const position = offsetPosition(parseCenter(coordinates), 2_000, 45);
       const sender = await createTestUser(services, "premium");
       return sender.call("sendDistressAlert", {
         id: randomUUID(),

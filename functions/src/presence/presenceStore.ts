@@ -1,16 +1,19 @@
-import { sortBy } from "es-toolkit";
 import { type DocumentReference, getFirestore, Timestamp } from "firebase-admin/firestore";
 import { geohashForLocation, geohashQueryBounds } from "geofire-common";
 
-import { getDistanceMetres, type Position } from "@/domain/geo/position";
-import { NEARBY_RADIUS_METRES, PRESENCE_LIFETIME_MS } from "@/domain/presence/presence";
+import type { Position } from "@/domain/geo/position";
+import {
+  MAX_ROUNDING_ERROR_METRES,
+  NEARBY_RADIUS_METRES,
+  PRESENCE_LIFETIME_MS,
+} from "@/domain/presence/presence";
 import { createConverter } from "@/functions/firestore/converter";
 import { getUserCollection } from "@/functions/firestore/users";
 
 const COLLECTION_NAME = "presence";
 
 /** geofire measures on an ellipsoid and geolib on a sphere. 1% covers their difference. */
-const QUERY_RADIUS_METRES = NEARBY_RADIUS_METRES * 1.01;
+const QUERY_RADIUS_METRES = (NEARBY_RADIUS_METRES + MAX_ROUNDING_ERROR_METRES) * 1.01;
 
 export type Presence = Position & {
   userId: string;
@@ -37,15 +40,15 @@ export function buildPresence(userId: string, { lat, lon }: Position, now: numbe
   };
 }
 
-/** Returns disjoint [start, end) geohash ranges that cover the 5 km around `centre`. */
-export function getGeohashRanges(centre: Position): [string, string][] {
-  return geohashQueryBounds([centre.lat, centre.lon], QUERY_RADIUS_METRES);
+/** Returns disjoint [start, end) geohash ranges that cover the 5 km around `center`. */
+export function getGeohashRanges(center: Position): [string, string][] {
+  return geohashQueryBounds([center.lat, center.lon], QUERY_RADIUS_METRES);
 }
 
-/** Returns the fresh presences within 5 km of `centre`, nearest first, except `callerId`'s. */
-export async function findNearbyPresences(
+/** Returns the fresh presences in the geohash ranges around `center`, except `callerId`'s. */
+export async function readCandidatePresences(
   callerId: string,
-  centre: Position,
+  center: Position,
   now: number,
 ): Promise<Presence[]> {
   const freshPresences = getFirestore()
@@ -55,13 +58,11 @@ export async function findNearbyPresences(
     .orderBy("geohash")
     .orderBy("expireAt");
   const snapshots = await Promise.all(
-    getGeohashRanges(centre).map(([start, end]) =>
+    getGeohashRanges(center).map(([start, end]) =>
       freshPresences.where("geohash", ">=", start).where("geohash", "<", end).get(),
     ),
   );
-  const nearbyPresences = snapshots
+  return snapshots
     .flatMap((snapshot) => snapshot.docs.map((document) => document.data()))
-    .filter((presence) => presence.userId !== callerId)
-    .filter((presence) => getDistanceMetres(centre, presence) <= NEARBY_RADIUS_METRES);
-  return sortBy(nearbyPresences, [(presence) => getDistanceMetres(centre, presence)]);
+    .filter((presence) => presence.userId !== callerId);
 }

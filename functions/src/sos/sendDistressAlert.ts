@@ -1,11 +1,12 @@
 import { millisecondsInMinute } from "date-fns/constants";
 
+import { selectNearbyPositions } from "@/domain/presence/presence";
 import { distressRequestSchema, type SentDistressAlert } from "@/domain/sos/distressAlert";
 import { requirePremium, type UserContext } from "@/functions/api/context";
 import { parseInput } from "@/functions/api/parseInput";
 import { enforceUserRateLimit, type RateLimit } from "@/functions/api/rateLimit";
 import { logInfo } from "@/functions/log";
-import { findNearbyPresences } from "@/functions/presence/presenceStore";
+import { readCandidatePresences } from "@/functions/presence/presenceStore";
 import { pushDistressAlert } from "@/functions/sos/distressPushes";
 import { getDistressRef } from "@/functions/sos/distressStore";
 import { convertToSentAlert } from "@/functions/sos/distressViews";
@@ -27,8 +28,10 @@ export async function sendDistressAlert(
   await enforceUserRateLimit(context, SEND_LIMIT);
 
   const { services, user, now } = context;
-  const presences = await findNearbyPresences(user.id, request.position, now);
-  const nearbyUserIds = presences.map((presence) => presence.userId);
+  const presences = await readCandidatePresences(user.id, request.position, now);
+  const nearbyUserIds = selectNearbyPositions(presences, request.position).map(
+    ({ userId }) => userId,
+  );
   const { alert, pendingIds } = await saveDistressAlert(context, request, nearbyUserIds);
   if (pendingIds.length === 0) return convertToSentAlert(alert, now);
 

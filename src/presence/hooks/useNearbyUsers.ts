@@ -11,16 +11,16 @@ const REFRESH_INTERVAL_MS = 30_000;
 const MAX_DOT_AGE_MS = 90_000;
 const NO_POSITIONS: Position[] = [];
 
-/** Returns the visible users around `centre`, or none if the list could not be refreshed. */
-export function useNearbyUsers(centre: Position | null): Position[] {
+/** Returns the visible users around `center`, or none if the list could not be refreshed. */
+export function useNearbyUsers(center: Position | null): Position[] {
   const { backend } = useServices();
   const { data, dataUpdatedAt } = useQuery({
-    // `centre` is not in the key: it changes with each step, and the server limits the query rate.
+    // `center` is not in the key: it changes with each step, and the server limits the query rate.
     queryKey: buildUserQueryKey(useUserId(), "nearbyUsers"),
-    queryFn: centre ? () => backend.call("listNearbyUsers", roundPosition(centre)) : skipToken,
+    queryFn: center ? () => backend.call("listNearbyUsers", roundPosition(center)) : skipToken,
     staleTime: 0,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
   const isFresh = useClockSelector((now) => now - dataUpdatedAt < MAX_DOT_AGE_MS);
-  return centre && data && isFresh ? data : NO_POSITIONS;
+  return center && data && isFresh ? data : NO_POSITIONS;
 }

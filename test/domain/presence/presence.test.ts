@@ -1,7 +1,11 @@
 import fc from "fast-check";
 
 import { getDistanceMetres } from "@/domain/geo/position";
-import { isPresenceReportDue, roundPosition } from "@/domain/presence/presence";
+import {
+  isPresenceReportDue,
+  MAX_ROUNDING_ERROR_METRES,
+  roundPosition,
+} from "@/domain/presence/presence";
 
 const POSITION = { lat: 46, lon: 5 };
 const LAST_REPORT = { position: POSITION, time: 0 };
@@ -35,7 +39,9 @@ describe("roundPosition", () => {
 
     fc.assert(
       fc.property(positions, (position) => {
-        expect(getDistanceMetres(position, roundPosition(position))).toBeLessThan(80);
+        expect(getDistanceMetres(position, roundPosition(position))).toBeLessThan(
+          MAX_ROUNDING_ERROR_METRES,
+        );
       }),
     );
   });

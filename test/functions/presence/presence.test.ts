@@ -5,12 +5,13 @@ import { geohashForLocation } from "geofire-common";
 
 import { createVisibleUser, offsetPosition } from "@/dev/seed/nearbyUsers";
 import { setPremiumStatus } from "@/dev/seed/users";
+import { roundPosition } from "@/domain/presence/presence";
 import { getUserCollection } from "@/functions/firestore/users";
 import { getGeohashRanges, getPresenceRef } from "@/functions/presence/presenceStore";
 import { START_TIME, startTestServer } from "@/test/support/testServer";
 
 /** 100 m north-east of the corner that the top-level geohash cells e, g, s and u share. */
-const CENTRE = { lat: 45.0006, lon: 0.0009 };
+const CENTER = { lat: 45.0006, lon: 0.0009 };
 const NEARBY_POSITION = { lat: 45.01234, lon: 0.02678 };
 
 async function startWithVisibleUser(position = NEARBY_POSITION) {
@@ -26,7 +27,7 @@ describe("listNearbyUsers", () => {
   it("returns coordinates rounded to three decimals and no other field", async () => {
     const { viewer } = await startWithVisibleUser();
 
-    expect(await viewer.call("listNearbyUsers", CENTRE)).toEqual([{ lat: 45.012, lon: 0.027 }]);
+    expect(await viewer.call("listNearbyUsers", CENTER)).toEqual([{ lat: 45.012, lon: 0.027 }]);
   });
 
   it.each([
@@ -37,10 +38,30 @@ describe("listNearbyUsers", () => {
   ])(
     "returns $expectedCount dots at $distanceMetres m across the geohash edge at $bearing°",
     async ({ distanceMetres, bearing, expectedCount }) => {
-      const position = offsetPosition(CENTRE, distanceMetres, bearing);
-      const { viewer } = await startWithVisibleUser(position);
+      const dot = roundPosition(CENTER);
+      const { viewer } = await startWithVisibleUser(dot);
 
-      expect(await viewer.call("listNearbyUsers", CENTRE)).toHaveLength(expectedCount);
+      const dots = await viewer.call(
+        "listNearbyUsers",
+        offsetPosition(dot, distanceMetres, bearing),
+      );
+
+      expect(dots).toHaveLength(expectedCount);
+    },
+  );
+
+  it.each([
+    { exactLat: 45.0124, distanceMetres: 4_990, expectedCount: 1 },
+    { exactLat: 45.0116, distanceMetres: 5_010, expectedCount: 0 },
+  ])(
+    "returns $expectedCount dots at $distanceMetres m when the exact position is across the 5 km boundary",
+    async ({ exactLat, distanceMetres, expectedCount }) => {
+      const dot = { lat: 45.012, lon: 0.027 };
+      const { viewer } = await startWithVisibleUser({ ...dot, lat: exactLat });
+
+      const dots = await viewer.call("listNearbyUsers", offsetPosition(dot, distanceMetres, 180));
+
+      expect(dots).toHaveLength(expectedCount);
     },
   );
 
@@ -54,14 +75,14 @@ describe("listNearbyUsers", () => {
 
       server.advanceClock(ageMs);
 
-      expect(await viewer.call("listNearbyUsers", CENTRE)).toHaveLength(expectedCount);
+      expect(await viewer.call("listNearbyUsers", CENTER)).toHaveLength(expectedCount);
     },
   );
 
   it("omits the caller", async () => {
     const { visibleUser } = await startWithVisibleUser();
 
-    expect(await visibleUser.call("listNearbyUsers", CENTRE)).toEqual([]);
+    expect(await visibleUser.call("listNearbyUsers", CENTER)).toEqual([]);
   });
 
   it("refuses the 61st query in 10 minutes", async () => {
@@ -69,9 +90,9 @@ describe("listNearbyUsers", () => {
     await getUserCollection(viewer.id, "rateLimits")
       .doc("listNearbyUsers")
       .set({ count: 59, expireAt: Timestamp.fromMillis(START_TIME + millisecondsInMinute) });
-    await viewer.call("listNearbyUsers", CENTRE);
+    await viewer.call("listNearbyUsers", CENTER);
 
-    const result = viewer.call("listNearbyUsers", CENTRE);
+    const result = viewer.call("listNearbyUsers", CENTER);
 
     await expect(result).rejects.toMatchObject({ reason: "rate-limited" });
   });
@@ -83,7 +104,7 @@ describe("setVisibility", () => {
 
     await visibleUser.call("setVisibility", { visibleToOthers: false });
 
-    expect(await viewer.call("listNearbyUsers", CENTRE)).toEqual([]);
+    expect(await viewer.call("listNearbyUsers", CENTER)).toEqual([]);
   });
 
   it("does not reveal the previous position when turned on again", async () => {
@@ -92,7 +113,7 @@ describe("setVisibility", () => {
 
     await visibleUser.call("setVisibility", { visibleToOthers: true });
 
-    expect(await viewer.call("listNearbyUsers", CENTRE)).toEqual([]);
+    expect(await viewer.call("listNearbyUsers", CENTER)).toEqual([]);
   });
 
   it("lets a lapsed user turn it off", async () => {
@@ -119,7 +140,7 @@ describe("reportPresence", () => {
     const server = await startTestServer();
     const user = await server.createUser("premium");
 
-    await user.call("reportPresence", CENTRE);
+    await user.call("reportPresence", CENTER);
 
     expect((await getPresenceRef(user.id).get()).exists).toBe(false);
   });
@@ -129,23 +150,23 @@ describe("reportPresence", () => {
 
     await visibleUser.call("reportPresence", { lat: 45.02, lon: 0.01 });
 
-    expect(await viewer.call("listNearbyUsers", CENTRE)).toEqual([{ lat: 45.02, lon: 0.01 }]);
+    expect(await viewer.call("listNearbyUsers", CENTER)).toEqual([{ lat: 45.02, lon: 0.01 }]);
   });
 });
 
 describe("getGeohashRanges", () => {
   it("covers every position at 5 km with exactly one range", () => {
-    const centres = fc.record({
+    const centers = fc.record({
       lat: fc.integer({ min: -22e4, max: 52e4 }).map((value) => value / 1e4),
       lon: fc.integer({ min: -62e4, max: 56e4 }).map((value) => value / 1e4),
     });
 
     fc.assert(
-      fc.property(centres, fc.integer({ min: 0, max: 359 }), (centre, bearing) => {
-        const { lat, lon } = offsetPosition(centre, 5_000, bearing);
+      fc.property(centers, fc.integer({ min: 0, max: 359 }), (center, bearing) => {
+        const { lat, lon } = offsetPosition(center, 5_000, bearing);
         const geohash = geohashForLocation([lat, lon]);
 
-        const ranges = getGeohashRanges(centre);
+        const ranges = getGeohashRanges(center);
 
         expect(ranges.filter(([start, end]) => geohash >= start && geohash < end)).toHaveLength(1);
       }),
