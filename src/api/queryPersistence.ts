@@ -46,7 +46,8 @@ export function persistQueries(queryClient: QueryClient): () => void {
     if (event.type === "removed") {
       removeChunkedText(KEY_PREFIX + query.queryHash).catch(warnStorageFailure);
     } else if (event.type === "updated" && event.action.type === "success") {
-      evictOldestQueries(queryClient, query);
+      // Only a fetch evicts: during `restoreQueries`, no query is active yet.
+      if (!event.action.manual) evictOldestQueries(queryClient, query);
       if (query.meta?.isPersisted) saveQuery(query).catch(warnStorageFailure);
     }
   });
