@@ -32,7 +32,7 @@ export class Outbox {
 
   private isLoaded = false;
   private readonly storageMutex = new Mutex();
-  private readonly flushMutex = new Mutex();
+  private readonly inFlightRecordIds = new Set<string>();
 
   constructor(
     private readonly storage: EntryStorage,
@@ -72,24 +72,27 @@ export class Outbox {
   }
 
   /**
-   * Attempts each entry that is not refused once, including those queued meanwhile. The newest goes
-   * first, so that a backlog of failing uploads does not delay it.
+   * Attempts each pending entry once, including those queued meanwhile. The newest goes first, and a
+   * record that another flush is sending is skipped, so that a hanging upload delays no later write.
    */
-  flushEntries(signal?: AbortSignal): Promise<void> {
-    return runExclusive(this.flushMutex, async () => {
-      await this.loadEntries();
-      const failedEntries = new Set<OutboxEntry>();
-      while (!signal?.aborted) {
-        const entry = this.listPendingEntries().findLast((other) => !failedEntries.has(other));
-        if (!entry) return;
-        try {
-          await this.getSender(entry.kind).sendWrite(entry);
-          await this.removeEntry(entry);
-        } catch (error) {
-          failedEntries.add(await this.setErrorReason(entry, getErrorReason(error)));
-        }
+  async flushEntries(signal?: AbortSignal): Promise<void> {
+    await this.loadEntries();
+    const failedEntries = new Set<OutboxEntry>();
+    while (!signal?.aborted) {
+      const entry = this.listPendingEntries().findLast(
+        (other) => !failedEntries.has(other) && !this.inFlightRecordIds.has(other.recordId),
+      );
+      if (!entry) return;
+      this.inFlightRecordIds.add(entry.recordId);
+      try {
+        await this.getSender(entry.kind).sendWrite(entry);
+        await this.removeEntry(entry);
+      } catch (error) {
+        failedEntries.add(await this.setErrorReason(entry, getErrorReason(error)));
+      } finally {
+        this.inFlightRecordIds.delete(entry.recordId);
       }
-    });
+    }
   }
 
   listPendingEntries(): OutboxEntry[] {

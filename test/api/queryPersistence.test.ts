@@ -82,7 +82,8 @@ it("keeps 24 inactive queries per base key", async () => {
 it("restores more than 24 queries that were active", async () => {
   const queryClient = await startClient();
 
-  for (const index of range(30)) new QueryObserver(queryClient, buildOptions(index)).subscribe(noop);
+  for (const index of range(30))
+    new QueryObserver(queryClient, buildOptions(index)).subscribe(noop);
 
   expect(listCachedData(await startClient())).toHaveLength(30);
 });

@@ -77,6 +77,18 @@ describe("sending", () => {
     expect(sender.sendWrite).toHaveBeenCalledTimes(1);
   });
 
+  it("sends no second write to a record whose first is in flight", async () => {
+    const { outbox, sender } = await startOutbox();
+    sender.sendWrite.mockReturnValueOnce(new Promise(() => undefined));
+    await outbox.enqueueWrite(buildSave("a"));
+    void outbox.flushEntries();
+    await outbox.enqueueWrite(buildDeletion("a"));
+
+    await outbox.flushEntries();
+
+    expect(sender.sendWrite.mock.calls).toMatchObject([[buildSave("a")]]);
+  });
+
   it("sends a write that replaced an entry in flight", async () => {
     const { outbox, sender } = await startOutbox();
     sender.sendWrite.mockImplementationOnce(() => outbox.enqueueWrite(buildSave("a", "second")));

@@ -10,7 +10,13 @@ import type { Backend } from "@/services/backend/Backend";
 const CALL_TIMEOUT_MS = 20_000;
 /** For requests that carry 100 KB or more, or that delete many files. */
 const SLOW_CALL_TIMEOUT_MS = 120_000;
-const SLOW_FUNCTIONS = ["deleteAccount", "getLatestReadings", "getStations", "listCatchChanges", "uploadPhoto"];
+const SLOW_FUNCTIONS = [
+  "deleteAccount",
+  "getLatestReadings",
+  "getStations",
+  "listCatchChanges",
+  "uploadPhoto",
+];
 
 /** The SDK reports a network failure as `internal`; only a reason proves that the server answered. */
 function convertToApiError(name: string, error: unknown): ApiError {
