@@ -10,8 +10,8 @@ import { useOutboxRunner } from "@/outbox/hooks/useOutboxRunner";
 import { useCaptureRecovery } from "@/photos/captureRecovery";
 import { useEntitlementSync } from "@/premium/hooks/useEntitlementSync";
 import { RECORD_KINDS } from "@/recordKinds";
+import { isAboveModal, MODAL_OPTIONS, MODAL_ROUTES } from "@/routeOptions";
 import { ToastHost } from "@/ui/feedback/Toast";
-import { CloseButton } from "@/ui/layout/CloseButton";
 import { NavigationTheme } from "@/ui/layout/NavigationTheme";
 import { useColors } from "@/ui/theme";
 
@@ -20,18 +20,8 @@ export { CrashScreen as ErrorBoundary } from "@/CrashScreen";
 // A screen opened by a link or a notification has the tabs behind it.
 export const unstable_settings = { anchor: "(tabs)" };
 
-const MODAL_OPTIONS = {
-  presentation: "modal",
-  headerBackVisible: false,
-  headerLeft: () => <CloseButton variant="plain" />,
-} as const;
-
-const SHEET_OPTIONS = {
-  presentation: "formSheet",
-  headerShown: false,
-  sheetGrabberVisible: true,
-  sheetCornerRadius: 28,
-} as const;
+/** For a chart or a map: from iOS 26, a drag to the right anywhere on a screen closes it. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 export default function RootLayout(): ReactNode {
   const colors = useColors();
@@ -49,37 +39,28 @@ export default function RootLayout(): ReactNode {
   return (
     <NavigationTheme>
       <Stack
-        screenOptions={{
+        screenOptions={({ route, navigation }) => ({
           headerBackButtonDisplayMode: "minimal",
           headerShadowVisible: false,
           headerTintColor: colors.text,
           headerTitleAlign: "center",
           headerTitleStyle: { fontSize: 17, fontWeight: "600" },
           title: "",
-        }}
+          // iOS would push the screen behind a sheet, or above a modal with no button to close it.
+          ...(isAboveModal(route, navigation.getState().routes) && MODAL_OPTIONS),
+        })}
       >
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-        <Stack.Screen name="departments" options={MODAL_OPTIONS} />
-        <Stack.Screen name="sign-in" options={MODAL_OPTIONS} />
-        <Stack.Screen name="legal/privacy" options={MODAL_OPTIONS} />
-        <Stack.Screen name="legal/terms" options={MODAL_OPTIONS} />
+        <Stack.Screen name="station/[code]/index" options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="distress/[id]" options={EDGE_SWIPE_OPTIONS} />
+        {Object.entries(MODAL_ROUTES).map(([name, options]) => (
+          <Stack.Screen key={name} name={name} options={options} />
+        ))}
         <Stack.Protected guard={userId !== null}>
           <Stack.Screen name="settings/delete-account" />
           <Stack.Screen name="settings/password" />
           <Stack.Screen name="settings/pseudonym" />
         </Stack.Protected>
-        <Stack.Screen name="paywall" options={{ presentation: "modal", headerShown: false }} />
-        <Stack.Screen name="sos" options={{ ...SHEET_OPTIONS, sheetAllowedDetents: [0.8, 1] }} />
-        <Stack.Screen
-          name="exit-point"
-          options={{ ...SHEET_OPTIONS, sheetAllowedDetents: [0.55, 1] }}
-        />
-        <Stack.Screen name="catch/new" options={MODAL_OPTIONS} />
-        <Stack.Screen name="catch/[id]/edit" options={MODAL_OPTIONS} />
-        <Stack.Screen
-          name="catch/export"
-          options={{ ...SHEET_OPTIONS, sheetAllowedDetents: [0.55, 1] }}
-        />
       </Stack>
       <ToastHost />
     </NavigationTheme>

@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { ScreenStackItem } from "react-native-screens";
 
 import { createFakePhonePush } from "@/dev/fakes/fakePhonePush";
 import { renderApp } from "@/test/support/app/renderApp";
@@ -44,4 +45,19 @@ it("opens a distress alert", async () => {
   services.push.openNotification({ type: "distress", alertId });
 
   await waitFor(() => expect(getPathname()).toBe(`/distress/${alertId}`));
+});
+
+it.each([
+  { path: "/alerts", expectedPresentation: "push" },
+  { path: "/sos", expectedPresentation: "modal" },
+])("presents a station above $path as a $expectedPresentation", async (example) => {
+  const { services } = await renderApp({ status: "premium", path: example.path });
+
+  services.push.openNotification(STATION_TARGET);
+  await screen.findByText("Alert settings");
+
+  const topScreen = screen
+    .UNSAFE_getAllByType(ScreenStackItem)
+    .findLast(({ props }) => props.stackPresentation);
+  expect(topScreen.props.stackPresentation).toBe(example.expectedPresentation);
 });

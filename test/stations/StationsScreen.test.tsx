@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { FlashList } from "@shopify/flash-list";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { RefreshControl } from "react-native";
 
 import { ApiError } from "@/domain/api/ApiError";
@@ -58,6 +59,26 @@ it("filters by department", async () => {
   await waitFor(() => expect(listRivers()).toEqual(["La Seine"]));
 });
 
+it("says that the departments cannot load offline", async () => {
+  await renderApp({ path: "/departments", isOnline: false });
+
+  expect(await screen.findByText("No connection")).toBeVisible();
+});
+
+it("opens a station once on a double tap", async () => {
+  const { getPathname } = await renderApp();
+  const row = await screen.findByText("L'Ain");
+  await act(async () => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+  await screen.findByText("Alert settings");
+
+  await act(async () => router.back());
+
+  expect(getPathname()).toBe("/");
+});
+
 it("sorts by distance with the near me filter", async () => {
   await renderApp({ location: { position: SEINE } });
 
@@ -97,6 +118,16 @@ it("loads new readings on a pull", async () => {
   await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
   expect(await screen.findByText("57.6 m³/s")).toBeVisible();
+});
+
+it("says that the readings are cached when a refresh fails online", async () => {
+  const app = await renderApp();
+  await screen.findByText("L'Ain");
+  app.handlers.getLatestReadings = () => Promise.reject(new ApiError("network", "Timeout"));
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText(/^Couldn't refresh/)).toBeVisible();
 });
 
 it("advances the age of a reading", async () => {

@@ -10,7 +10,7 @@ export function AlertsButton(): ReactNode {
     <IconButton
       icon="notifications-outline"
       label={t("title")}
-      onPress={() => router.push("/alerts")}
+      onPress={() => router.navigate("/alerts")}
     />
   );
 }

@@ -35,16 +35,17 @@ export function RuleRow({ station }: { station: Station }): ReactNode {
 }
 
 function RuleSwitch({ rule, label }: { rule: AlertSettings; label: string }): ReactNode {
+  const { t } = useTranslation("alerts");
   const getErrorMessage = useErrorMessage();
   const isPremium = useAccess() === "premium";
   const saveRule = useSaveAlertRule();
   const shownRule = saveRule.isPending ? saveRule.variables : rule;
 
   function setEnabled(enabled: boolean): void {
-    saveRule.mutate(
-      { ...rule, enabled },
-      { onError: (error) => showToast(getErrorMessage(error)) },
-    );
+    // The callbacks of `mutate` do not run once the user has left the screen.
+    saveRule
+      .mutateAsync({ ...rule, enabled })
+      .catch((error: unknown) => showToast(t("switchFailed", { reason: getErrorMessage(error) })));
   }
 
   return (

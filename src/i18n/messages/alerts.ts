@@ -10,6 +10,7 @@ export const en = {
   delayNote:
     "Readings often arrive 30 minutes late or more. Alerts can't warn you of a dam release in time.",
   switchLabel: "Alert for {{station}}",
+  switchFailed: "Couldn't change the alert. {{reason}}",
   noRule: "No alert yet",
   invitation: "Get told when this river moves",
   status: {
@@ -106,6 +107,7 @@ export const fr: typeof en = {
   delayNote:
     "Les mesures arrivent souvent avec 30\u00a0minutes de retard ou plus. Une alerte ne peut pas vous prévenir à temps d'un lâcher de barrage.",
   switchLabel: "Alerte pour {{station}}",
+  switchFailed: "Impossible de modifier l'alerte. {{reason}}",
   noRule: "Pas encore d'alerte",
   invitation: "Une notification quand l'eau bouge",
   status: {

@@ -30,7 +30,11 @@ export const en = {
   channels: { flow: "Flow alerts", distress: "Distress alerts" },
   loading: "Loading",
   loadFailed: "Couldn't load this",
-  offline: { title: "No connection", banner: "Offline. Showing the last data received." },
+  offline: {
+    title: "No connection",
+    banner: "Offline. Showing the last data received.",
+    refreshFailed: "Couldn't refresh. Showing the last data received.",
+  },
   unsaved: {
     title: "Discard your changes?",
     message: "What you entered has not been saved.",
@@ -85,7 +89,11 @@ export const fr: typeof en = {
   channels: { flow: "Alertes de débit", distress: "Alertes de détresse" },
   loading: "Chargement",
   loadFailed: "Chargement impossible",
-  offline: { title: "Pas de connexion", banner: "Hors ligne. Voici les dernières données reçues." },
+  offline: {
+    title: "Pas de connexion",
+    banner: "Hors ligne. Voici les dernières données reçues.",
+    refreshFailed: "Actualisation impossible. Voici les dernières données reçues.",
+  },
   unsaved: {
     title: "Abandonner vos modifications\u00a0?",
     message: "Votre saisie n'a pas été enregistrée.",

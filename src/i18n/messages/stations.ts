@@ -22,7 +22,10 @@ export const en = {
     title: "No readings yet",
     message: "No station has reported so far. Try again in a few minutes.",
   },
-  unknown: { title: "Station not found", message: "This station is not in the Hub'Eau network." },
+  unknown: {
+    title: "Station not found",
+    message: "Hub'Eau publishes no readings for this station.",
+  },
   quantity: { flow: "Flow", height: "Height" },
   trend: { rising: "Rising", falling: "Falling", steady: "Steady" },
   hourChange: "{{trend}} · {{change}} in 1 h",
@@ -73,7 +76,7 @@ export const fr: typeof en = {
   },
   unknown: {
     title: "Station introuvable",
-    message: "Cette station ne fait pas partie du réseau Hub'Eau.",
+    message: "Hub'Eau ne publie aucune mesure pour cette station.",
   },
   quantity: { flow: "Débit", height: "Hauteur" },
   trend: { rising: "En hausse", falling: "En baisse", steady: "Stable" },

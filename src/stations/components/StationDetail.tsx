@@ -27,15 +27,15 @@ export function StationDetail({ station, headerAction, tiles, children }: Props)
   const { t } = useTranslation("stations");
   const queryClient = useQueryClient();
   const reading = useLatestReading(station.code);
-  const { refetch: refetchReadings } = useLatestReadings();
+  const readings = useLatestReadings();
   const refreshControl = useRefreshControl(() => {
     void queryClient.invalidateQueries({ queryKey: ["stationHistory", station.code] });
-    return refetchReadings();
+    return readings.refetch();
   });
 
   return (
     <ScrollScreen title="" headerAction={headerAction} refreshControl={refreshControl}>
-      <OfflineBanner />
+      <OfflineBanner hasRefreshFailed={readings.isError} />
       <StationHeader station={station} reading={reading} />
       <HistoryCard stationCode={station.code} reading={reading} />
       {reading.height && !reading.flow && <Note>{t("heightOnly")}</Note>}

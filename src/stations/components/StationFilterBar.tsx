@@ -42,7 +42,7 @@ export function StationFilterBar(): ReactNode {
           <Chip
             label={t("department")}
             trailingIcon="chevron-down"
-            onPress={() => router.push("/departments")}
+            onPress={() => router.navigate("/departments")}
           />
         ) : (
           <Chip

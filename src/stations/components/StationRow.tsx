@@ -36,7 +36,7 @@ export function StationRow({ station, reading, distanceMetres }: StationListItem
   return (
     <Touchable
       aria-label={[station.river, subtitle, ...spokenValue, status].join(", ")}
-      onPress={() => router.push(`/station/${station.code}`)}
+      onPress={() => router.navigate(`/station/${station.code}`)}
       style={styles.row}
     >
       <DepartmentTile code={station.departmentCode} />

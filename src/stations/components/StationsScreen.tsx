@@ -48,7 +48,7 @@ function StationsContent(): ReactNode {
   }
   return (
     <>
-      <OfflineBanner />
+      <OfflineBanner hasRefreshFailed={readings.isError} />
       <StationList
         stations={stations.data}
         readings={readings.data}

@@ -39,12 +39,13 @@ export function Banner({ icon, message, tone = "neutral", action }: Props): Reac
   );
 }
 
-/** Renders nothing while the phone is online. */
-export function OfflineBanner(): ReactNode {
+/** Marks cached content. With a poor signal, the phone is online and `hasRefreshFailed` is true. */
+export function OfflineBanner({ hasRefreshFailed }: { hasRefreshFailed?: boolean }): ReactNode {
   const { t } = useTranslation();
-  return useIsOnline() ? null : (
-    <Banner icon="cloud-offline-outline" message={t("offline.banner")} />
-  );
+  const isOnline = useIsOnline();
+  if (isOnline && !hasRefreshFailed) return null;
+  const message = t(isOnline ? "offline.refreshFailed" : "offline.banner");
+  return <Banner icon="cloud-offline-outline" message={message} />;
 }
 
 /** Shows and announces why an action failed. Renders nothing if `error` is null. */

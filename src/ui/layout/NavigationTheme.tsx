@@ -2,16 +2,15 @@ import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactNode, useEffect } from "react";
-import { useColorScheme } from "react-native";
 
-import { useColors } from "@/ui/theme";
+import { useColors, useIsDark } from "@/ui/theme";
 
 /** Applies the app's colours to headers, the tab bar, the status bar and the root view. */
 export function NavigationTheme({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
   const theme = {
     ...DefaultTheme,
-    dark: useColorScheme() === "dark",
+    dark: useIsDark(),
     colors: {
       primary: colors.primary,
       background: colors.screenBackground,
