@@ -3,6 +3,7 @@ import {
   getCurrentPositionAsync,
   getLastKnownPositionAsync,
   type LocationObject,
+  type LocationOptions,
 } from "expo-location";
 import pTimeout from "p-timeout";
 
@@ -12,7 +13,7 @@ import type { Position } from "@/domain/geo/position";
 export type Fix = Position & { accuracyMetres: number | null; time: number };
 
 const FIX_TIMEOUT_MS = 12_000;
-const MAX_LAST_KNOWN_AGE_MS = 120_000;
+const MAX_FIX_AGE_MS = 120_000;
 
 export function convertToFix({ coords, timestamp }: LocationObject): Fix {
   return {
@@ -23,16 +24,25 @@ export function convertToFix({ coords, timestamp }: LocationObject): Fix {
   };
 }
 
+export function isFixStale(fix: Fix, now: number): boolean {
+  return now - fix.time > MAX_FIX_AGE_MS;
+}
+
 /** Returns the phone's last position if it is at most 2 minutes old. Never waits for the GPS. */
 export async function getRecentFix(): Promise<Fix | null> {
-  return getLastKnownPositionAsync({ maxAge: MAX_LAST_KNOWN_AGE_MS }).then(
+  return getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS }).then(
     (location) => location && convertToFix(location),
     () => null,
   );
 }
 
 /** Measures the position. After a failure or 12 s, returns a recent position or null. */
-export async function getCurrentFix(): Promise<Fix | null> {
-  const request = getCurrentPositionAsync({ accuracy: Accuracy.High });
+export async function measureFix(options: LocationOptions): Promise<Fix | null> {
+  const request = getCurrentPositionAsync(options);
   return pTimeout(request, { milliseconds: FIX_TIMEOUT_MS }).then(convertToFix, getRecentFix);
+}
+
+/** Calls `measureFix`. If location is turned off, Android first offers to turn it on. */
+export function getCurrentFix(): Promise<Fix | null> {
+  return measureFix({ accuracy: Accuracy.High });
 }

@@ -1,12 +1,19 @@
 import { noop } from "es-toolkit";
-import { Accuracy, watchPositionAsync } from "expo-location";
+import { Accuracy, type LocationOptions, watchPositionAsync } from "expo-location";
 import { useEffect, useState } from "react";
 
-import { convertToFix, type Fix, getCurrentFix, getRecentFix } from "@/location/fix";
+import { convertToFix, type Fix, getRecentFix, measureFix } from "@/location/fix";
 import { useLocationPermission } from "@/location/useLocationPermission";
 import { useIsScreenActive } from "@/ui/hooks/useIsScreenActive";
 
-const WATCH_OPTIONS = { accuracy: Accuracy.High, distanceInterval: 5, timeInterval: 3_000 };
+const LOCATION_OPTIONS: LocationOptions = {
+  accuracy: Accuracy.High,
+  timeInterval: 3_000,
+  // A distance filter would freeze the time and the accuracy of a stationary user's fix.
+  distanceInterval: 0,
+  // Android's dialog pauses the app, so declining it would restart the watch and show it again.
+  mayShowUserSettingsDialog: false,
+};
 
 /**
  * Follows the position while the screen is focused and the app is in the foreground. Returns
@@ -24,9 +31,9 @@ export function useLiveFix(): Fix | null | undefined {
       if (isWatching) setFix((currentFix) => currentFix ?? firstFix);
     }
     void getRecentFix().then((recentFix) => recentFix && setFirstFix(recentFix));
-    void getCurrentFix().then(setFirstFix);
-    // A watch that cannot start needs no handling: `getCurrentFix` then gives null.
-    const subscription = watchPositionAsync(WATCH_OPTIONS, (location) =>
+    void measureFix(LOCATION_OPTIONS).then(setFirstFix);
+    // A watch that cannot start needs no handling: `measureFix` then returns null.
+    const subscription = watchPositionAsync(LOCATION_OPTIONS, (location) =>
       setFix(convertToFix(location)),
     ).catch(noop);
     return () => {

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { millisecondsInMinute } from "date-fns/constants";
 
 import { DEV_POSITION } from "@/dev/backend/config";
-import { getLocationWatcherCount } from "@/test/support/app/fakeLocation";
+import { getLocationWatcherCount, locationModule } from "@/test/support/app/fakeLocation";
 import { getMapProps } from "@/test/support/app/fakeMapView";
 import { renderApp } from "@/test/support/app/renderApp";
 import { AIN, buildLatestPoint } from "@/test/support/app/sampleData";
@@ -58,7 +59,7 @@ describe("access", () => {
 });
 
 describe("camera", () => {
-  it("stays in place while the user walks", async () => {
+  it("does not move while the user walks", async () => {
     const app = await renderLocatedMapTab();
 
     await app.setLocation({ position: CAR_PARK });
@@ -170,6 +171,28 @@ describe("location", () => {
 
     expect(await screen.findByLabelText("Your position")).toBeVisible();
   });
+
+  it("gives the age of a position that has stopped updating", async () => {
+    jest.spyOn(locationModule, "getCurrentPositionAsync").mockResolvedValueOnce({
+      coords: { latitude: DEV_POSITION.lat, longitude: DEV_POSITION.lon, accuracy: 8 },
+      timestamp: Date.now() - 5.5 * millisecondsInMinute,
+    });
+
+    await renderMapTab();
+
+    expect(await screen.findByText("Your position was last found 5 min ago.")).toBeVisible();
+  });
+
+  it.each(["getCurrentPositionAsync", "watchPositionAsync"] as const)(
+    "disables Android's settings dialog in %s",
+    async (methodName) => {
+      const method = jest.spyOn(locationModule, methodName);
+
+      await renderLocatedMapTab();
+
+      expect(method.mock.calls[0][0]).toMatchObject({ mayShowUserSettingsDialog: false });
+    },
+  );
 
   it("stops the GPS in the background", async () => {
     const app = await renderLocatedMapTab();

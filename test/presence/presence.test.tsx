@@ -3,6 +3,7 @@ import { router } from "expo-router";
 
 import { DEV_POSITION } from "@/dev/backend/config";
 import type { PremiumStatus } from "@/domain/account/account";
+import { ApiError } from "@/domain/api/ApiError";
 import { renderApp } from "@/test/support/app/renderApp";
 import { buildAccount } from "@/test/support/app/sampleData";
 import { NEARBY_POSITION } from "@/test/support/app/sampleDistress";
@@ -63,6 +64,18 @@ it.each([
     expect(app.listInputs("reportPresence")).toHaveLength(expectedCount);
   },
 );
+
+it("does not repeat a failed report at each position update", async () => {
+  const app = await renderMap(true);
+  const clockMock = jest.spyOn(Date, "now").mockReturnValue(Date.now());
+  app.handlers.reportPresence = () => Promise.reject(new ApiError("network", "Request failed"));
+
+  await app.setLocation({ position: NEARBY_POSITION });
+  await app.setLocation({ accuracyMetres: 5 });
+  clockMock.mockRestore();
+
+  expect(app.listInputs("reportPresence")).toEqual([DEV_POSITION, NEARBY_POSITION]);
+});
 
 it("stops reporting in the background", async () => {
   const app = await renderMap(true);

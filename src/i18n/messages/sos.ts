@@ -13,7 +13,8 @@ export const en = {
   position: {
     title: "Your position, to read aloud",
     locating: "Finding your position…",
-    notFound: "Position not found. Tell 112 the river and the nearest bridge or village.",
+    notFound:
+      "Position not found. Check that location is on, or tell 112 the river and the nearest bridge or village.",
     permission: "Allow location to read your position to 112 and to alert nearby users.",
     accuracy: "Within {{distance}}",
     approximate: "This position is approximate. Check that precise location is on.",
@@ -93,7 +94,7 @@ export const fr: typeof en = {
     title: "Votre position, à dicter",
     locating: "Recherche de votre position…",
     notFound:
-      "Position introuvable. Indiquez au 112 la rivière et le pont ou le village le plus proche.",
+      "Position introuvable. Vérifiez que la localisation est activée, ou indiquez au 112 la rivière et le pont ou le village le plus proche.",
     permission:
       "Autorisez la localisation pour dicter votre position au 112 et alerter les utilisateurs proches.",
     accuracy: "À {{distance}} près",

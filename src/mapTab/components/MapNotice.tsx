@@ -4,19 +4,23 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { isPositionApproximate } from "@/domain/sos/distressAlert";
-import type { Fix } from "@/location/fix";
+import { useFormatters } from "@/i18n/useFormatters";
+import { type Fix, isFixStale } from "@/location/fix";
 import { LocationNotice } from "@/location/LocationNotice";
 import { useLocationPermission } from "@/location/useLocationPermission";
 import { LapsedBanner } from "@/premium/components/LapsedBanner";
 import { useAccess } from "@/premium/hooks/useAccess";
 import { Banner } from "@/ui/feedback/Banner";
 import { useIsOnline } from "@/ui/hooks/useIsOnline";
+import { useNow } from "@/ui/hooks/useNow";
 import { CONTROL_RADIUS, defineThemedStyles, FLOATING_SHADOW } from "@/ui/theme";
 
 /** Shows only the most important notice, because several would cover the map. */
 export function MapNotice({ fix }: { fix: Fix | null | undefined }): ReactNode {
   const { t } = useTranslation(["map", "common"]);
+  const { formatAge } = useFormatters();
   const styles = useStyles();
+  const now = useNow();
   const access = useAccess();
   const isOnline = useIsOnline();
   const { status } = useLocationPermission();
@@ -38,6 +42,10 @@ export function MapNotice({ fix }: { fix: Fix | null | undefined }): ReactNode {
           action={{ label: t("common:actions.openSettings"), onPress: openSettings }}
         />
       );
+    }
+    if (fix && isFixStale(fix, now)) {
+      const message = t("notices.staleFix", { age: formatAge(fix.time, now) });
+      return <Banner icon="locate-outline" tone="warning" message={message} />;
     }
     return isOnline ? null : <Banner icon="cloud-offline-outline" message={t("notices.offline")} />;
   }

@@ -10,20 +10,23 @@ export function usePresenceReports(position: Position | null): void {
   const { backend } = useServices();
   const now = useNow();
   const lastReport = useRef<PresenceReport>(null);
+  // A failed report is retried at the next clock tick, because `position` changes every second.
+  const lastFailureTime = useRef<number>(null);
 
   useEffect(() => {
-    function clearLastReport(): void {
+    function handleFailure(): void {
       lastReport.current = null;
+      lastFailureTime.current = now;
     }
 
     if (position === null) {
-      clearLastReport();
-    } else if (isPresenceReportDue(lastReport.current, position, now)) {
+      lastReport.current = null;
+    } else if (
+      now !== lastFailureTime.current &&
+      isPresenceReportDue(lastReport.current, position, now)
+    ) {
       lastReport.current = { position, time: now };
-      // After a failure, the report is due again at the next clock tick or movement.
-      backend
-        .call("reportPresence", { lat: position.lat, lon: position.lon })
-        .catch(clearLastReport);
+      backend.call("reportPresence", { lat: position.lat, lon: position.lon }).catch(handleFailure);
     }
   }, [backend, position, now]);
 }
