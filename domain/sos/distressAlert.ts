@@ -1,21 +1,16 @@
 import { millisecondsInHour } from "date-fns/constants";
 import { number, object, type ObjectSchema, string } from "yup";
 
-import { type Position, positionSchema } from "@/domain/geo/position";
+import type { MeasuredPosition } from "@/domain/geo/accuracy";
+import { positionSchema } from "@/domain/geo/position";
 import { recordIdSchema } from "@/domain/validation";
 
 export const DISTRESS_LIFETIME_MS = 2 * millisecondsInHour;
 export const MAX_DISTRESS_MESSAGE_LENGTH = 140;
 
-/** Beyond this accuracy, a position no longer tells which bank or reach of a river is meant. */
-const MAX_PRECISE_ACCURACY_METRES = 200;
-
 export type DistressState = "active" | "resolved" | "expired";
 
-/** `accuracyMetres` is null if the phone did not report one. */
-export type DistressPosition = Position & { accuracyMetres: number | null };
-
-export type DistressRequest = { id: string; position: DistressPosition; message: string };
+export type DistressRequest = { id: string; position: MeasuredPosition; message: string };
 
 type DistressSummary = {
   id: string;
@@ -38,7 +33,7 @@ export type SentDistressAlert = DistressSummary & {
 /** An alert as a recipient reads it. `position` and `message` are null once it has ended. */
 export type DistressAlertDetail = DistressSummary & {
   senderPseudonym: string;
-  position: DistressPosition | null;
+  position: MeasuredPosition | null;
   message: string | null;
   isSender: boolean;
   hasAcknowledged: boolean;
@@ -46,7 +41,7 @@ export type DistressAlertDetail = DistressSummary & {
 
 export type ActiveDistressAlert = DistressAlertDetail & {
   state: "active";
-  position: DistressPosition;
+  position: MeasuredPosition;
 };
 
 export const distressIdSchema = object({ id: recordIdSchema });
@@ -75,8 +70,4 @@ export function isAlertActive(
   now: number,
 ): alert is ActiveDistressAlert {
   return getDistressState(alert, now) === "active" && alert.position !== null;
-}
-
-export function isPositionApproximate({ accuracyMetres }: DistressPosition): boolean {
-  return accuracyMetres !== null && accuracyMetres > MAX_PRECISE_ACCURACY_METRES;
 }

@@ -7,10 +7,10 @@ import {
 } from "expo-location";
 import pTimeout from "p-timeout";
 
-import type { Position } from "@/domain/geo/position";
+import type { MeasuredPosition } from "@/domain/geo/accuracy";
 
 /** A position that the phone measured at `time`, in epoch milliseconds. */
-export type Fix = Position & { accuracyMetres: number | null; time: number };
+export type Fix = MeasuredPosition & { time: number };
 
 const FIX_TIMEOUT_MS = 12_000;
 const MAX_FIX_AGE_MS = 120_000;

@@ -8,7 +8,7 @@ import {
 } from "firebase-admin/firestore";
 
 import { ApiError } from "@/domain/api/ApiError";
-import type { DistressPosition } from "@/domain/sos/distressAlert";
+import type { MeasuredPosition } from "@/domain/geo/accuracy";
 import type { UserContext } from "@/functions/api/context";
 import { createConverter } from "@/functions/firestore/converter";
 
@@ -17,7 +17,7 @@ export type DistressAlert = {
   senderId: string;
   senderPseudonym: string;
   /** Cancellation erases `position` and `message`. */
-  position: DistressPosition | null;
+  position: MeasuredPosition | null;
   message: string | null;
   /** "expired" is never stored: `getDistressState` derives it from `expiresAt`. */
   state: "active" | "resolved";

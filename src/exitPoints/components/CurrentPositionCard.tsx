@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isPositionApproximate } from "@/domain/sos/distressAlert";
+import { isPositionApproximate } from "@/domain/geo/accuracy";
 import { useFormatters } from "@/i18n/useFormatters";
 import type { Fix } from "@/location/fix";
 import { LocationNotice } from "@/location/LocationNotice";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { isPositionApproximate } from "@/domain/sos/distressAlert";
+import { isPositionApproximate } from "@/domain/geo/accuracy";
 import { useFormatters } from "@/i18n/useFormatters";
 import { type Fix, isFixStale } from "@/location/fix";
 import { LocationNotice } from "@/location/LocationNotice";

@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { isPositionApproximate } from "@/domain/geo/accuracy";
 import { getCompassPoint, getDistanceMetres } from "@/domain/geo/position";
-import { type ActiveDistressAlert, isPositionApproximate } from "@/domain/sos/distressAlert";
+import type { ActiveDistressAlert } from "@/domain/sos/distressAlert";
 import { useFormatters } from "@/i18n/useFormatters";
 import type { Fix } from "@/location/fix";
 import { SosBadge } from "@/sos/components/SosBadge";

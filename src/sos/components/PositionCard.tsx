@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Share, StyleSheet, View } from "react-native";
 
-import { isPositionApproximate } from "@/domain/sos/distressAlert";
+import { isPositionApproximate } from "@/domain/geo/accuracy";
 import { useFormatters } from "@/i18n/useFormatters";
 import type { Fix } from "@/location/fix";
 import { FailureBanner } from "@/sos/components/FailureBanner";

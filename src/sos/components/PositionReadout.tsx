@@ -2,12 +2,12 @@ import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { DistressPosition } from "@/domain/sos/distressAlert";
+import type { MeasuredPosition } from "@/domain/geo/accuracy";
 import { usePositionText } from "@/sos/hooks/usePositionText";
 import { Measurement } from "@/ui/content/Measurement";
 import { Text } from "@/ui/Text";
 
-type Props = { title: string; position: DistressPosition; age?: string };
+type Props = { title: string; position: MeasuredPosition; age?: string };
 
 /** Coordinates and their accuracy, laid out to be read to an operator. */
 export function PositionReadout({ title, position, age }: Props): ReactNode {

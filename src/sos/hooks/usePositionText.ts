@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import type { DistressPosition } from "@/domain/sos/distressAlert";
+import type { MeasuredPosition } from "@/domain/geo/accuracy";
 import { useFormatters } from "@/i18n/useFormatters";
 
 type PositionText = {
@@ -10,7 +10,7 @@ type PositionText = {
   accuracy: string | null;
 };
 
-export function usePositionText(position: DistressPosition): PositionText {
+export function usePositionText(position: MeasuredPosition): PositionText {
   const { t } = useTranslation("sos");
   const { formatCoordinates, formatDistance } = useFormatters();
   const { accuracyMetres } = position;

@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isPositionApproximate } from "@/domain/sos/distressAlert";
+import { isPositionApproximate } from "@/domain/geo/accuracy";
 import type { Fix } from "@/location/fix";
 import { PositionRow } from "@/reports/components/PositionRow";
 import { RowGroup } from "@/ui/content/Card";
