@@ -1,8 +1,8 @@
 import {
   getDelta,
   isPastRearmMargin,
-  isSignificantMove,
-  isWatchedMove,
+  isSignificantChange,
+  isWatchedChange,
 } from "@/domain/alerts/condition";
 import type { AlertEvent } from "@/domain/alerts/event";
 import { type AlertRule, getWatchedQuantity } from "@/domain/alerts/rule";
@@ -10,16 +10,16 @@ import type { SeriesPoint } from "@/domain/readings/reading";
 
 type PointResult = { rule: AlertRule; event: AlertEvent | null };
 
-function moveBaseline(rule: AlertRule, { time, value }: SeriesPoint): PointResult {
+function setBaseline(rule: AlertRule, { time, value }: SeriesPoint): PointResult {
   return { rule: { ...rule, baselineFlow: value, baselineTime: time, isArmed: true }, event: null };
 }
 
 /** Once the river has receded, a new wave is measured from its trough, not from the last peak. */
 function getReferenceValue(rule: AlertRule, baseline: number): number {
   const reference = rule.referenceValue ?? baseline;
-  const hasMovedBack =
-    isSignificantMove(rule, reference, baseline) && !isWatchedMove(rule, reference, baseline);
-  return hasMovedBack ? baseline : reference;
+  const hasReversed =
+    isSignificantChange(rule, reference, baseline) && !isWatchedChange(rule, reference, baseline);
+  return hasReversed ? baseline : reference;
 }
 
 function fireRule(rule: AlertRule, baseline: number, { time, value }: SeriesPoint): PointResult {
@@ -48,14 +48,15 @@ function fireRule(rule: AlertRule, baseline: number, { time, value }: SeriesPoin
 
 /** Applies the alert formula to one reading. Applying a reading again changes nothing. */
 export function applyPoint(rule: AlertRule, point: SeriesPoint): PointResult {
-  const { baselineFlow: baseline, baselineTime } = rule;
-  if (baseline === null) return moveBaseline({ ...rule, referenceValue: point.value }, point);
+  const { baselineFlow: baseline = null, baselineTime = null, isArmed = true } = rule;
+  if (baseline === null) return setBaseline({ ...rule, referenceValue: point.value }, point);
   if (baselineTime !== null && point.time <= baselineTime) return { rule, event: null };
 
-  const isDisarmed = rule.kind === "level" && !rule.isArmed;
+  const isDisarmed = rule.kind === "level" && !isArmed;
   if (isDisarmed && !isPastRearmMargin(rule, point.value)) return { rule, event: null };
-  if (isWatchedMove(rule, baseline, point.value)) return fireRule(rule, baseline, point);
-  if (isDisarmed || isSignificantMove(rule, baseline, point.value))
-    return moveBaseline(rule, point);
+  if (isWatchedChange(rule, baseline, point.value)) return fireRule(rule, baseline, point);
+  if (isDisarmed || isSignificantChange(rule, baseline, point.value)) {
+    return setBaseline(rule, point);
+  }
   return { rule, event: null };
 }

@@ -18,10 +18,10 @@ function isWatchedDirection(direction: AlertDirection, delta: number): boolean {
 }
 
 /**
- * Returns true if the move meets the threshold or crosses the level, in either direction.
+ * Returns true if the change meets the threshold or crosses the level, in either direction.
  * A value equal to the level counts as above it.
  */
-export function isSignificantMove(
+export function isSignificantChange(
   condition: AlertCondition,
   fromValue: number,
   toValue: number,
@@ -35,14 +35,14 @@ export function isSignificantMove(
   return convertToThousandths(distance) >= convertToThousandths(condition.thresholdM3s);
 }
 
-/** Returns true if the move is significant and in the direction that `condition` watches. */
-export function isWatchedMove(
+/** Returns true if the change is significant and in the direction that `condition` watches. */
+export function isWatchedChange(
   condition: AlertCondition,
   fromValue: number,
   toValue: number,
 ): boolean {
   return (
-    isSignificantMove(condition, fromValue, toValue) &&
+    isSignificantChange(condition, fromValue, toValue) &&
     isWatchedDirection(condition.direction, toValue - fromValue)
   );
 }

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from "date-fns/constants";
 
 import { applyPoint } from "@/domain/alerts/applyPoint";
-import { isWatchedMove } from "@/domain/alerts/condition";
+import { isWatchedChange } from "@/domain/alerts/condition";
 import type { AlertEvent, AlertNotification, HoldReason } from "@/domain/alerts/event";
 import { isInQuietHours } from "@/domain/alerts/quietHours";
 import type { AlertRule, PendingAlert } from "@/domain/alerts/rule";
@@ -23,7 +23,7 @@ function applyPoints(
   points: SeriesPoint[],
 ): { rule: AlertRule; events: AlertEvent[] } {
   let rule = initialRule;
-  let { pendingAlert } = initialRule;
+  let { pendingAlert = null } = initialRule;
   const events: AlertEvent[] = [];
   for (const point of points) {
     const result = applyPoint(rule, point);
@@ -39,27 +39,28 @@ function applyPoints(
 }
 
 function getHoldReason(rule: AlertRule, now: number): HoldReason | null {
+  const { lastSentAt = null } = rule;
   if (isInQuietHours(rule, now)) return "quiet-hours";
-  if (rule.lastSentAt !== null && now - rule.lastSentAt < COOLDOWN_MS) return "cooldown";
+  if (lastSentAt !== null && now - lastSentAt < COOLDOWN_MS) return "cooldown";
   return null;
 }
 
-/** Reports the whole move since the user was last told, unless `event` reverses part of it. */
+/** Reports the whole change since `rule.referenceValue`, unless `event` reverses part of it. */
 function buildEventNotification(rule: AlertRule, event: AlertEvent): AlertNotification {
   const referenceValue = rule.referenceValue ?? event.fromFlow;
   const direction = event.delta > 0 ? "rise" : "fall";
-  const isSameMove = isWatchedMove({ ...rule, direction }, referenceValue, event.toFlow);
-  const fromValue = isSameMove ? referenceValue : event.fromFlow;
+  const isSameDirection = isWatchedChange({ ...rule, direction }, referenceValue, event.toFlow);
+  const fromValue = isSameDirection ? referenceValue : event.fromFlow;
   return { event, fromValue, toValue: event.toFlow, time: event.time };
 }
 
-/** Returns null if the river has returned to what the user was last told. */
+/** Returns null if `latestPoint` is no longer a watched change from `rule.referenceValue`. */
 function buildFollowUpNotification(
   rule: AlertRule,
   { event, latestPoint }: PendingAlert,
 ): AlertNotification | null {
   const fromValue = rule.referenceValue ?? event.fromFlow;
-  if (!isWatchedMove(rule, fromValue, latestPoint.value)) return null;
+  if (!isWatchedChange(rule, fromValue, latestPoint.value)) return null;
   return { event, fromValue, toValue: latestPoint.value, time: latestPoint.time };
 }
 

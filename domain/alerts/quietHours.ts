@@ -2,6 +2,8 @@ import { memoize } from "es-toolkit";
 
 import type { QuietHours } from "@/domain/alerts/rule";
 
+export const DEFAULT_TIME_ZONE = "Europe/Paris";
+
 // Constructing a formatter costs far more than using one, above all on Hermes.
 const getTimeFormatter = memoize(
   (timeZone: string) =>
@@ -20,7 +22,7 @@ export function formatTimeOfDay(time: number, timeZone: string): string {
 
 /** `quietStart` is inclusive and `quietEnd` exclusive. The interval may cross midnight. */
 export function isInQuietHours(
-  { quietStart, quietEnd, timeZone }: QuietHours,
+  { quietStart, quietEnd, timeZone = DEFAULT_TIME_ZONE }: Partial<QuietHours>,
   time: number,
 ): boolean {
   if (!quietStart || !quietEnd) return false;

@@ -32,17 +32,17 @@ export type PendingAlert = { event: AlertEvent; latestPoint: SeriesPoint };
 
 /** The part of a rule that only the server writes. Values are in m for a rule on height. */
 type TriggerState = {
-  baselineFlow: number | null;
-  baselineTime: number | null;
+  baselineFlow?: number | null;
+  baselineTime?: number | null;
   /** False from an event of a level rule until the river has moved back by the re-arm margin. */
-  isArmed: boolean;
-  /** The last value that the user was told, or a later baseline in the unwatched direction. */
-  referenceValue: number | null;
-  pendingAlert: PendingAlert | null;
+  isArmed?: boolean;
+  /** The last value pushed to the user, or a later baseline in the unwatched direction. */
+  referenceValue?: number | null;
+  pendingAlert?: PendingAlert | null;
 };
 
 export type AlertRule = AlertSettings &
-  TriggerState & { id: string; userId: string; lastSentAt: number | null };
+  TriggerState & { id: string; userId: string; lastSentAt?: number | null };
 
 const INITIAL_TRIGGER_STATE: TriggerState = {
   baselineFlow: null,

@@ -1,9 +1,9 @@
-import { compact, groupBy, maxBy, minBy } from "es-toolkit";
+import { compact, groupBy, maxBy, minBy, uniq } from "es-toolkit";
 
 import type { SeriesPoint } from "@/domain/readings/reading";
 
-/** The first and last points, and the minimum and maximum of one interval. */
-const MIN_POINT_COUNT = 4;
+/** The minimum and the maximum. */
+const MIN_POINT_COUNT = 2;
 
 function findExtremes(points: SeriesPoint[]): SeriesPoint[] {
   return compact([minBy(points, ({ value }) => value), maxBy(points, ({ value }) => value)]);
@@ -12,6 +12,7 @@ function findExtremes(points: SeriesPoint[]): SeriesPoint[] {
 /**
  * Returns at most `maxPointCount` of `points`, which is sorted by time: the first, the last, and
  * the minimum and maximum of each of equal time intervals. Averaging would flatten a flood peak.
+ * If `maxPointCount` is below 4, the minimum and maximum have priority over the first and last.
  */
 export function downsampleSeries(points: SeriesPoint[], maxPointCount: number): SeriesPoint[] {
   if (!Number.isInteger(maxPointCount) || maxPointCount < MIN_POINT_COUNT) {
@@ -23,15 +24,12 @@ export function downsampleSeries(points: SeriesPoint[], maxPointCount: number): 
   const lastPoint = points.at(-1);
   if (!firstPoint || !lastPoint || points.length <= maxPointCount) return points;
 
-  const intervalCount = Math.floor((maxPointCount - 2) / 2);
+  const intervalCount = Math.max(Math.floor((maxPointCount - 2) / 2), 1);
   const intervalMs = (lastPoint.time - firstPoint.time + 1) / intervalCount;
   const intervals = groupBy(points, ({ time }) =>
     Math.floor((time - firstPoint.time) / intervalMs),
   );
-  const keptPoints = new Set([
-    firstPoint,
-    ...Object.values(intervals).flatMap(findExtremes),
-    lastPoint,
-  ]);
+  const extremes = Object.values(intervals).flatMap(findExtremes);
+  const keptPoints = new Set(uniq([...extremes, lastPoint, firstPoint]).slice(0, maxPointCount));
   return points.filter((point) => keptPoints.has(point));
 }

@@ -3,7 +3,7 @@ import { isReadingStale, type LatestReading } from "@/domain/readings/reading";
 
 export type AlertStatus = "off" | "paused" | "blocked" | "waiting" | "on";
 
-type Circumstances = {
+type StatusContext = {
   reading: LatestReading;
   isLapsed: boolean;
   areNotificationsOff: boolean;
@@ -13,7 +13,7 @@ type Circumstances = {
 /** Returns "on" only if a change of the river would reach the user; otherwise, why it would not. */
 export function getAlertStatus(
   settings: AlertSettings,
-  { reading, isLapsed, areNotificationsOff, now }: Circumstances,
+  { reading, isLapsed, areNotificationsOff, now }: StatusContext,
 ): AlertStatus {
   if (!settings.enabled) return "off";
   if (isLapsed) return "paused";

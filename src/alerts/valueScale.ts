@@ -27,8 +27,8 @@ export const LEVEL_SCALES: Record<Quantity, ValueScale> = {
 
 /** Returns the nearest value of `scale` above (`sign` 1) or below (`sign` −1) `value`. */
 export function stepValue(scale: ValueScale, value: number, sign: 1 | -1): number {
-  const nudgedValue = value + sign * EPSILON;
-  const stepSize = scale.getStepSize(nudgedValue);
+  const offsetValue = value + sign * EPSILON;
+  const stepSize = scale.getStepSize(offsetValue);
   const roundToStep = sign === 1 ? Math.ceil : Math.floor;
-  return clamp(round(roundToStep(nudgedValue / stepSize) * stepSize, 3), scale.min, scale.max);
+  return clamp(round(roundToStep(offsetValue / stepSize) * stepSize, 3), scale.min, scale.max);
 }

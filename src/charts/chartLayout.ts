@@ -49,7 +49,7 @@ function splitAtGaps(points: SeriesPoint[], durationMs: number): SeriesPoint[][]
   return segments;
 }
 
-/** Widens the value range so that a small wobble stays small: 40% of the flow, or 20 cm. */
+/** Spans at least 40% of the flow, or 20 cm, so that a small variation does not fill the chart. */
 function getValueDomain(min: number, max: number, quantity: Quantity): [number, number] {
   const minSpan = quantity === "flow" ? Math.max(Math.abs(max) * 0.4, 0.02) : 0.2;
   const span = Math.max(max - min, minSpan);

@@ -1,15 +1,15 @@
 import { groupBy } from "es-toolkit";
 
 import { type AlertRule, getWatchedQuantity } from "@/domain/alerts/rule";
-import type { SeriesUpdate } from "@/domain/readings/reading";
 import { evaluateRules } from "@/functions/alerts/evaluateRules";
 import { type Delivery, sendDeliveries } from "@/functions/alerts/sendDeliveries";
 import { loadEnabledRules } from "@/functions/alerts/store";
+import type { Series } from "@/functions/readings/series";
 import type { ServerServices } from "@/functions/services/ServerServices";
 
 export type AlertProcessor = {
   /** Evaluates the rules that watch `updates` and stores their events. Calls may overlap. */
-  processUpdates(updates: SeriesUpdate[]): Promise<void>;
+  processUpdates(updates: Series[]): Promise<void>;
   /** Sends the pushes for those events, and the follow-ups that are due on any station. */
   deliverPendingAlerts(): Promise<void>;
 };
@@ -23,8 +23,8 @@ export async function createAlertProcessor(services: ServerServices): Promise<Al
 
   return {
     async processUpdates(updates) {
-      const jobs = updates.flatMap(({ station, quantity, points }) =>
-        (rulesByStationCode[station.code] ?? [])
+      const jobs = updates.flatMap(({ stationCode, quantity, points }) =>
+        (rulesByStationCode[stationCode] ?? [])
           .filter((rule) => getWatchedQuantity(rule) === quantity)
           .map((rule) => ({ rule, points })),
       );

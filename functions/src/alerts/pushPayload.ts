@@ -2,7 +2,7 @@ import { millisecondsInHour } from "date-fns/constants";
 
 import { formatConditionValue } from "@/domain/alerts/conditionValue";
 import type { AlertNotification } from "@/domain/alerts/event";
-import { formatMove } from "@/domain/alerts/formatMove";
+import { formatChange } from "@/domain/alerts/formatChange";
 import { formatTimeOfDay } from "@/domain/alerts/quietHours";
 import type { AlertCondition } from "@/domain/alerts/rule";
 import type { Language } from "@/domain/language";
@@ -17,15 +17,15 @@ const TEXTS = {
     change: { rise: "Débit en hausse", fall: "Débit en baisse" },
     flow: { rise: "Débit au-dessus de", fall: "Débit en dessous de" },
     height: { rise: "Hauteur au-dessus de", fall: "Hauteur en dessous de" },
-    formatBody: (summary: string, move: string, time: string) =>
-      `${summary}\u00a0: ${move}, mesure de ${time}.`,
+    formatBody: (summary: string, change: string, time: string) =>
+      `${summary}\u00a0: ${change}, mesure de ${time}.`,
   },
   en: {
     change: { rise: "Flow rising", fall: "Flow falling" },
     flow: { rise: "Flow above", fall: "Flow below" },
     height: { rise: "Height above", fall: "Height below" },
-    formatBody: (summary: string, move: string, time: string) =>
-      `${summary}: ${move}, measured at ${time}.`,
+    formatBody: (summary: string, change: string, time: string) =>
+      `${summary}: ${change}, measured at ${time}.`,
   },
 };
 
@@ -50,7 +50,7 @@ export function buildAlertPayload(
     title: formatStationLabel(station),
     body: TEXTS[language].formatBody(
       formatSummary(condition, toValue > fromValue ? "rise" : "fall", language),
-      formatMove(fromValue, toValue, event.quantity, language),
+      formatChange(fromValue, toValue, event.quantity, language),
       formatTimeOfDay(time, timeZone),
     ),
     channel: "flow",

@@ -1,8 +1,7 @@
-import { compact, keyBy, sumBy } from "es-toolkit";
+import { compact, sumBy } from "es-toolkit";
 import pMap from "p-map";
 
 import type { StationHistory } from "@/domain/readings/history";
-import type { SeriesUpdate } from "@/domain/readings/reading";
 import type { Station } from "@/domain/stations/station";
 import { createAlertProcessor } from "@/functions/alerts/alertProcessor";
 import type { ObservationPage } from "@/functions/hubeau/client";
@@ -41,13 +40,6 @@ function removeStoredPoints(series: Series, history: StationHistory | undefined)
   return { ...series, points };
 }
 
-function buildUpdates(seriesList: Series[], stations: Record<string, Station>): SeriesUpdate[] {
-  return seriesList.flatMap(({ stationCode, quantity, points }) => {
-    const station = stations[stationCode];
-    return station ? [{ station, quantity, points }] : [];
-  });
-}
-
 /** Drops all but the recent points, so that memory use does not grow with a backlog. */
 function summarizeBatch(page: ObservationPage, newSeriesList: Series[]): BatchResult {
   return {
@@ -72,7 +64,6 @@ export async function pollReadings(services: ServerServices): Promise<PollSummar
     readSnapshot("recentHistories"),
     createAlertProcessor(services),
   ]);
-  const stationsByCode = keyBy(stations, ({ code }) => code);
 
   async function processBatch(batch: ObservationQuery): Promise<BatchResult | null> {
     try {
@@ -80,7 +71,7 @@ export async function pollReadings(services: ServerServices): Promise<PollSummar
       const seriesList = page.seriesList
         .map((series) => removeStoredPoints(series, histories?.[series.stationCode]))
         .filter(({ points }) => points.length > 0);
-      await alerts.processUpdates(buildUpdates(seriesList, stationsByCode));
+      await alerts.processUpdates(seriesList);
       await writeHistory(seriesList);
       return summarizeBatch(page, seriesList);
     } catch (error) {
@@ -95,6 +86,7 @@ export async function pollReadings(services: ServerServices): Promise<PollSummar
   );
   const newSeriesList = results.flatMap(({ seriesList }) => seriesList);
   const latestReadings = await publishReadings(stations, newSeriesList);
+  // After the snapshot, so that a tapped push opens on the reading that it reports.
   await alerts.deliverPendingAlerts();
 
   return {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { AlertEvent, HoldReason } from "@/domain/alerts/event";
-import { formatMove } from "@/domain/alerts/formatMove";
+import { formatChange } from "@/domain/alerts/formatChange";
 import { formatStationLabel } from "@/domain/stations/station";
 import { useLanguage } from "@/i18n/language";
 import { useFormatters } from "@/i18n/useFormatters";
@@ -36,7 +36,7 @@ export function EventRow({ event }: { event: AlertEvent }): ReactNode {
         <View style={styles.iconLine}>
           <TrendArrow trend={trend} />
           <Text variant="secondaryStrong" color={TREND_COLORS[trend]} style={styles.text}>
-            {formatMove(event.fromFlow, event.toFlow, event.quantity, language)}
+            {formatChange(event.fromFlow, event.toFlow, event.quantity, language)}
           </Text>
         </View>
         <Text variant="caption" color="textMuted">

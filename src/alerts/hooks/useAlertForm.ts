@@ -9,6 +9,7 @@ import {
   parseFormValues,
 } from "@/alerts/formValues";
 import { useAlertRule, useSaveAlertRule } from "@/alerts/hooks/useAlertRules";
+import { DEFAULT_TIME_ZONE } from "@/domain/alerts/quietHours";
 import type { AlertSettings } from "@/domain/alerts/rule";
 import { alertSettingsSchema } from "@/domain/alerts/settingsSchema";
 import { useLanguage } from "@/i18n/language";
@@ -31,7 +32,7 @@ export function useAlertForm(stationCode: string): AlertForm {
   const reading = useLatestReading(stationCode);
   const permission = useNotificationPermission();
   const saveRule = useSaveAlertRule();
-  const timeZone = getCalendars()[0].timeZone ?? "Europe/Paris";
+  const timeZone = getCalendars()[0].timeZone ?? DEFAULT_TIME_ZONE;
   const rule = useAlertRule(stationCode) ?? buildDefaultSettings(stationCode, reading, timeZone);
 
   const form = useFormik({

@@ -11,7 +11,7 @@ import { ScrollScreen } from "@/ui/layout/ScrollScreen";
 
 type Props = { stationCode: string; children(station: Station): ReactNode };
 
-/** Renders a screen about one station, or the loading, error or not-found screen in its stead. */
+/** Renders `children` with the station of `stationCode`, or a loading, error or not-found state. */
 export function StationLoader({ stationCode, children }: Props): ReactNode {
   const station = useStation(stationCode);
   const { data: readings } = useLatestReadings();

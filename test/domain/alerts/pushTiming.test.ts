@@ -10,7 +10,7 @@ import {
 describe("a batch of readings", () => {
   const polls = [buildPoll(0, 5), buildPoll(10, 6, 7, 8)];
 
-  it("gives one push for the whole move", () => {
+  it("gives one push for the whole change", () => {
     expect(replayPolls(buildSettings(), polls).pushes).toMatchObject([
       { fromValue: 5, toValue: 8 },
     ]);
@@ -22,7 +22,7 @@ describe("a batch of readings", () => {
     expect(events.map(({ holdReason }) => holdReason)).toEqual(["grouped", "grouped", null]);
   });
 
-  it("reports the last move if the river has turned", () => {
+  it("reports the last change if the direction has reversed", () => {
     const { pushes } = replayPolls(buildSettings(), [buildPoll(0, 5), buildPoll(10, 9, 7)]);
 
     expect(pushes).toMatchObject([{ fromValue: 9, toValue: 7 }]);

@@ -10,7 +10,7 @@ const seriesArbitrary = fc
     size: "medium",
   })
   .map((points) => points.sort((first, second) => first.time - second.time));
-const limitArbitrary = fc.integer({ min: 4, max: 30 });
+const limitArbitrary = fc.integer({ min: 2, max: 30 });
 
 function getValueRange(points: SeriesPoint[]) {
   const values = points.map(({ value }) => value);
@@ -33,9 +33,9 @@ it("keeps the exact minimum and maximum", () => {
   );
 });
 
-it("keeps the first and last points", () => {
+it("keeps the first and last points if maxPointCount is at least 4", () => {
   fc.assert(
-    fc.property(seriesArbitrary, limitArbitrary, (points, limit) => {
+    fc.property(seriesArbitrary, fc.integer({ min: 4, max: 30 }), (points, limit) => {
       const result = downsampleSeries(points, limit);
       expect([result[0], result.at(-1)]).toEqual([points[0], points.at(-1)]);
     }),
@@ -63,6 +63,6 @@ it("returns a short series unchanged", () => {
   expect(downsampleSeries(points, 10)).toEqual(points);
 });
 
-it.each([3, 4.5, NaN])("rejects a maxPointCount of %d", (maxPointCount) => {
+it.each([1, 4.5, NaN])("rejects a maxPointCount of %d", (maxPointCount) => {
   expect(() => downsampleSeries([], maxPointCount)).toThrow(RangeError);
 });

@@ -1,9 +1,9 @@
 import { millisecondsInMinute } from "date-fns/constants";
 
 import type { TestUser } from "@/dev/seed/users";
-import type { Quantity, SeriesUpdate } from "@/domain/readings/reading";
+import type { Quantity } from "@/domain/readings/reading";
 import { createAlertProcessor } from "@/functions/alerts/alertProcessor";
-import { requireStation } from "@/functions/stations/catalogue";
+import type { Series } from "@/functions/readings/series";
 import { buildSettings } from "@/test/support/alerts";
 import { storeStations } from "@/test/support/stations";
 import { startTestServer } from "@/test/support/testServer";
@@ -14,16 +14,16 @@ export const STATION_CODE = buildSettings().stationCode;
 export async function startAlertFixture() {
   const server = await startTestServer();
   await storeStations([{ code: STATION_CODE }]);
-  const station = await requireStation(STATION_CODE);
   const user = await server.createUser("premium");
 
   /** Advances the clock by one poll interval and returns a reading taken then. */
-  function createNextUpdate(value: number, quantity: Quantity = "flow"): SeriesUpdate {
+  function createNextUpdate(value: number, quantity: Quantity = "flow"): Series {
     server.advanceClock(10 * millisecondsInMinute);
-    return { station, quantity, points: [{ time: server.services.clock.getTime(), value }] };
+    const time = server.services.clock.getTime();
+    return { stationCode: STATION_CODE, quantity, points: [{ time, value }] };
   }
 
-  async function runPoll(...updates: SeriesUpdate[]) {
+  async function runPoll(...updates: Series[]) {
     const processor = await createAlertProcessor(server.services);
     await processor.processUpdates(updates);
     await processor.deliverPendingAlerts();

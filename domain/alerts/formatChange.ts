@@ -4,7 +4,7 @@ import type { Language } from "@/domain/language";
 import type { Quantity } from "@/domain/readings/reading";
 
 /** Returns "5.00 → 5.25 m³/s", with more decimals where the usual ones would give "312 → 312". */
-export function formatMove(
+export function formatChange(
   fromValue: number,
   toValue: number,
   quantity: Quantity,
