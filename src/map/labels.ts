@@ -2,7 +2,7 @@ import type { Position } from "@/domain/geo/position";
 import { getScreenOffset, type Size } from "@/map/projection";
 import type { MapCamera } from "@/services/map/MapViewProps";
 
-/** The room that one label takes, in points. */
+/** The bounding box of one label, in points. */
 export const LABEL_SIZE: Size = { width: 180, height: 44 };
 
 /**

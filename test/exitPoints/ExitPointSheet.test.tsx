@@ -97,6 +97,17 @@ describe("adding", () => {
     expect(screen.getByDisplayValue("Ford")).toBeVisible();
   });
 
+  it("opens one sheet for a double tap", async () => {
+    const app = await renderMapTab();
+    const addButton = await screen.findByRole("button", { name: "Add an exit point here" });
+    fireEvent.press(addButton);
+    fireEvent.press(addButton);
+
+    await pressButton("Close");
+
+    await waitFor(() => expect(app.getPathname()).toBe("/map"));
+  });
+
   it("asks before discarding a typed label", async () => {
     const { services } = await renderMapTab();
     fireEvent(await findMap(), "longPress", FORD_POSITION);
@@ -111,7 +122,7 @@ describe("adding", () => {
 });
 
 describe("editing", () => {
-  it("renames an exit point in place", async () => {
+  it("renames an exit point without moving it", async () => {
     const app = await renderMapTab();
 
     await pressButton("Exit point: Old bridge");

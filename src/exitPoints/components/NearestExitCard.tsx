@@ -42,7 +42,7 @@ export function NearestExitCard({ origin, isLongPressEnabled }: Props): ReactNod
       <ExitPointButton
         {...getSummary()}
         entry={nearest && origin ? nearest.entry : null}
-        onPress={() => router.push("/exit-points")}
+        onPress={() => router.navigate("/exit-points")}
       />
     </View>
   );

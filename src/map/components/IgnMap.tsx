@@ -14,6 +14,8 @@ import { defineThemedStyles, SCREEN_PADDING, useColors, useIsDark } from "@/ui/t
 
 /** How often the scale and the labels follow a moving camera. */
 const CAMERA_THROTTLE_MS = 150;
+/** Puts Mapbox's logo above the scale. On the right, the SOS button's status would cover it. */
+const LOGO_OFFSET = 34;
 
 type ViewProps = Pick<
   MapViewProps,
@@ -23,7 +25,7 @@ type ViewProps = Pick<
 export type IgnMapProps = Partial<ViewProps> & {
   /** The camera moves when a value of `region` changes. */
   region: MapRegion;
-  /** The room around `region`, in points. */
+  /** The padding around `region`, in points. */
   regionPadding?: number;
   markers: readonly MapMarker[];
   /** Markers that are hidden where they would overlap an earlier one. */
@@ -73,7 +75,7 @@ export function IgnMap({
             backgroundColor={colors.mapBackground}
             isDimmed={isDark}
             isInteractive={isInteractive}
-            logoInset={insets.bottom}
+            logoInsets={{ ...insets, bottom: insets.bottom + LOGO_OFFSET }}
             circles={circles}
             pointLayers={pointLayers}
             markers={[

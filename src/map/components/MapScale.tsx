@@ -7,7 +7,7 @@ import type { MapCamera } from "@/services/map/MapViewProps";
 import { Text } from "@/ui/Text";
 import { defineThemedStyles } from "@/ui/theme";
 
-/** Larger text would run into Mapbox's logo. */
+/** Larger text would overlap Mapbox's logo. */
 const MAX_FONT_SCALE = 1.2;
 
 export function MapScale({ camera }: { camera: MapCamera }): ReactNode {
@@ -17,7 +17,7 @@ export function MapScale({ camera }: { camera: MapCamera }): ReactNode {
   const distance =
     distanceMetres < 1000 ? `${distanceMetres}\u00a0m` : `${distanceMetres / 1000}\u00a0km`;
   return (
-    <View accessible aria-label={t("scale", { distance })} style={styles.plate}>
+    <View accessible aria-label={t("scale", { distance })} style={styles.container}>
       <View>
         <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.distance}>
           {distance}
@@ -32,7 +32,7 @@ export function MapScale({ camera }: { camera: MapCamera }): ReactNode {
 }
 
 const useStyles = defineThemedStyles((colors) => ({
-  plate: {
+  container: {
     flexDirection: "row",
     alignItems: "center",
     gap: 10,

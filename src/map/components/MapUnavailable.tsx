@@ -6,7 +6,7 @@ import { IconTile } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { SCREEN_PADDING } from "@/ui/theme";
 
-/** Takes the place of the map in a build without a Mapbox token. */
+/** Replaces the map in a build without a Mapbox token. */
 export function MapUnavailable(): ReactNode {
   const { t } = useTranslation("map");
   return (

@@ -49,7 +49,7 @@ export function MapControls({ position }: { position: Position | null }): ReactN
         variant="floating"
         icon="warning-outline"
         label={t("controls.reports")}
-        onPress={() => router.push("/reports")}
+        onPress={() => router.navigate("/reports")}
       />
     </View>
   );

@@ -13,7 +13,7 @@ import { useNow } from "@/ui/hooks/useNow";
 import { useColors } from "@/ui/theme";
 
 function openStation(code: string): void {
-  router.push(`/station/${code}`);
+  router.navigate(`/station/${code}`);
 }
 
 /** Returns the favourite stations, each labelled with its latest value. A stale value is grey. */

@@ -51,8 +51,8 @@ export type MapViewProps = {
   /** Darkens the tiles, for the dark theme. */
   isDimmed: boolean;
   isInteractive: boolean;
-  /** The distance in points from the bottom edge to the renderer's logo. */
-  logoInset: number;
+  /** The distance in points from the map's edges to the renderer's logo. */
+  logoInsets: { left: number; bottom: number };
   circles: readonly MapCircle[];
   pointLayers: readonly PointLayer[];
   markers: readonly MapMarker[];

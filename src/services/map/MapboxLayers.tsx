@@ -1,5 +1,6 @@
 import { CircleLayer, FillLayer, LineLayer, MarkerView, ShapeSource } from "@rnmapbox/maps";
 import type { ReactElement } from "react";
+import { PixelRatio, Platform } from "react-native";
 
 import {
   buildCircleFeature,
@@ -11,6 +12,9 @@ import type { MapCircle, MapMarker, PointLayer } from "@/services/map/MapViewPro
 import { MarkerContent } from "@/services/map/MarkerContent";
 
 const ANCHOR_POINTS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+
+/** 44 pt. Android reads the hitbox in physical pixels. */
+const HITBOX_SIZE = Platform.OS === "android" ? PixelRatio.getPixelSizeForLayoutSize(44) : 44;
 
 export function MapboxCircle({ circle }: { circle: MapCircle }): ReactElement {
   const { id, color, variant } = circle;
@@ -39,6 +43,7 @@ export function MapboxPointLayer({ layer }: { layer: PointLayer }): ReactElement
     <ShapeSource
       id={id}
       shape={buildPointFeatures(points)}
+      hitbox={{ width: HITBOX_SIZE, height: HITBOX_SIZE }}
       onPress={onPress && (({ features }) => onPress(features[0]?.properties?.id))}
     >
       <CircleLayer

@@ -8,8 +8,10 @@ import { MapboxCamera } from "@/services/map/MapboxCamera";
 import { MapboxCircle, MapboxMarker, MapboxPointLayer } from "@/services/map/MapboxLayers";
 import type { MapViewProps } from "@/services/map/MapViewProps";
 
+const LOGO_WIDTH = 88;
+
 export function MapboxMap(props: MapViewProps): ReactElement {
-  const { isInteractive, logoInset, onCameraChange, onPress, onLongPress } = props;
+  const { isInteractive, logoInsets, onCameraChange, onPress, onLongPress } = props;
   return (
     <MapView
       style={StyleSheet.absoluteFill}
@@ -21,8 +23,8 @@ export function MapboxMap(props: MapViewProps): ReactElement {
       rotateEnabled={false}
       scaleBarEnabled={false}
       // Mapbox's terms require its logo and attribution button.
-      logoPosition={{ bottom: logoInset, right: 44 }}
-      attributionPosition={{ bottom: logoInset, right: 4 }}
+      logoPosition={logoInsets}
+      attributionPosition={{ ...logoInsets, left: logoInsets.left + LOGO_WIDTH }}
       // On Android, a SurfaceView ignores rounded corners and a parent ScrollView takes the drags.
       surfaceView={false}
       requestDisallowInterceptTouchEvent={isInteractive}

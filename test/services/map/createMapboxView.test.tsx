@@ -3,7 +3,7 @@ import "@rnmapbox/maps/setup-jest";
 import { MapView, MarkerView, ShapeSource } from "@rnmapbox/maps";
 import { fireEvent, renderAsync, screen } from "@testing-library/react-native";
 import { range } from "es-toolkit";
-import { NativeModules, Text, View } from "react-native";
+import { NativeModules, PixelRatio, Platform, Text, View } from "react-native";
 
 import { getDistanceMetres } from "@/domain/geo/position";
 import { createMapboxView } from "@/services/map/createMapboxView";
@@ -26,7 +26,7 @@ const DEFAULT_PROPS: MapViewProps = {
   backgroundColor: "#E8ECE3",
   isDimmed: false,
   isInteractive: true,
-  logoInset: 0,
+  logoInsets: { left: 0, bottom: 0 },
   circles: [],
   pointLayers: [],
   markers: [],
@@ -105,7 +105,7 @@ it("reports a camera movement", async () => {
   expect(onCameraChange).toHaveBeenCalledWith({ center: POSITION, zoom: 9 });
 });
 
-it("leaves the camera alone when it receives an equal one", async () => {
+it("does not move the camera when it receives an equal one", async () => {
   const updateProps = await renderMap();
   updateCameraStop.mockClear();
 
@@ -153,6 +153,13 @@ it("reports the ID of a pressed point", async () => {
   emitNativeEvent("RNMBXShapeSource", "mapboxShapeSourcePress", { features });
 
   expect(onPress).toHaveBeenCalledWith("catch-1");
+});
+
+it("gives points a 44 pt hitbox in the platform's unit", async () => {
+  await renderMap({ pointLayers: [{ ...POINT_LAYER, onPress: jest.fn() }] });
+
+  const size = Platform.select({ ios: 44, android: 44 * PixelRatio.get() });
+  expect(screen.UNSAFE_getByType(ShapeSource).props.hitbox).toEqual({ width: size, height: size });
 });
 
 it("draws a circle at its radius on the ground", async () => {
