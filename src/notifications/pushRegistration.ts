@@ -39,8 +39,9 @@ async function unregisterPreviousUser(
   if (!registration || registration.userId === userId) return;
   // Either step alone stops the pushes, so neither waits for the other.
   await Promise.all([
-    pTimeout(push.unregister(), DEVICE_TIMEOUT),
     backend.call("unregisterPushToken", registration),
+    // A next user needs the device's token, and must not depend on its removal.
+    userId === null && pTimeout(push.unregister(), DEVICE_TIMEOUT),
   ]);
   pushStore.registration = null;
 }

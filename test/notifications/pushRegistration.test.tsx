@@ -93,6 +93,16 @@ it("unregisters the token when notifications are blocked", async () => {
   await waitFor(() => expect(app.listInputs("unregisterPushToken")).toEqual([UNREGISTRATION]));
 });
 
+it("registers the next user although the device cannot unregister", async () => {
+  const app = await renderRegisteredApp();
+  app.push.unregister.mockRejectedValue(new Error("Injected failure"));
+  await pressButton("Sign out");
+
+  await act(() => app.services.auth.setUser({ id: "user-2", email: "next@example.test" }));
+
+  await waitFor(() => expect(app.listInputs("registerPushToken")).toHaveLength(2));
+});
+
 it("keeps the token across an offline restart", async () => {
   const app = await renderRegisteredApp();
 
