@@ -2,5 +2,5 @@ import { router } from "expo-router";
 
 /** Opens Sign-in on behalf of a gated feature: on success it returns to the current screen. */
 export function openSignInAndReturn(): void {
-  router.push({ pathname: "/sign-in", params: { shouldReturn: "true" } });
+  router.navigate({ pathname: "/sign-in", params: { shouldReturn: "true" } });
 }

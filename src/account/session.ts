@@ -1,4 +1,5 @@
-import { useQueryClient } from "@tanstack/react-query";
+import { type QueryClient, useQueryClient } from "@tanstack/react-query";
+import { Image } from "expo-image";
 import { useEffect } from "react";
 import { object, string } from "yup";
 
@@ -6,6 +7,7 @@ import { isOtherUserQueryKey } from "@/api/queryKeys";
 import { useServices } from "@/services/AppServices";
 import type { AuthUser } from "@/services/auth/AuthService";
 import { createPersistedStore } from "@/storage/persistedStore";
+import { warnStorageFailure } from "@/storage/storedValue";
 import { useStore } from "@/storage/useStore";
 
 const sessionSchema = object({
@@ -23,6 +25,12 @@ export function useUserId(): string | null {
   return useSessionUser()?.id ?? null;
 }
 
+function handleSessionEnd(queryClient: QueryClient): void {
+  // A mutation that waits for its turn would be sent with the next user's token.
+  queryClient.getMutationCache().clear();
+  Image.clearDiskCache().catch(warnStorageFailure);
+}
+
 /** Follows the auth service, and removes the cached data of every user but the current one. */
 export function useSessionSync(): void {
   const { auth } = useServices();
@@ -32,9 +40,10 @@ export function useSessionSync(): void {
   useEffect(
     () =>
       auth.onUserChange((user) => {
+        if (sessionStore.user && sessionStore.user.id !== user?.id) handleSessionEnd(queryClient);
         sessionStore.user = user;
       }),
-    [auth],
+    [auth, queryClient],
   );
   useEffect(() => {
     queryClient.removeQueries({

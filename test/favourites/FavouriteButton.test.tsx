@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import type { PremiumStatus } from "@/domain/account/account";
 import { ApiError } from "@/domain/api/ApiError";
@@ -6,6 +7,7 @@ import type { Station } from "@/domain/stations/station";
 import { buildSettings } from "@/test/support/alerts";
 import { AUTH_USER } from "@/test/support/app/fakeAuth";
 import { createFavouriteHandlers, ORB } from "@/test/support/app/favourites";
+import { pressButton } from "@/test/support/app/formActions";
 import { renderApp } from "@/test/support/app/renderApp";
 import { AIN, SAONE, SEINE } from "@/test/support/app/sampleData";
 
@@ -25,10 +27,6 @@ async function renderStation(
   });
   await screen.findByLabelText(/^Last 24 hours/);
   return app;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 it("fills the star before the server answers", async () => {
@@ -67,12 +65,38 @@ it("holds a removal until the addition before it has an answer", async () => {
   expect(app.listInputs("removeFavourite")).toEqual([]);
 });
 
+it("does not send a waiting edit after the user has changed", async () => {
+  let resolveAddition;
+  const addFavourite = () => new Promise((resolve) => (resolveAddition = resolve));
+  const app = await renderStation("free", [], { addFavourite });
+  await pressButton(ADD);
+  await pressButton(REMOVE);
+  await act(() => app.services.auth.setUser({ id: "user-2", email: "next@example.test" }));
+
+  await act(async () => resolveAddition(null));
+
+  expect(app.listInputs("removeFavourite")).toEqual([]);
+});
+
 it.each(["free", "lapsed"] as const)("opens the Paywall for a %s user's fourth", async (status) => {
   const app = await renderStation(status, [SAONE, SEINE, ORB]);
 
   await pressButton(ADD);
 
   expect(app.getPathname()).toBe("/paywall");
+});
+
+it("opens one Paywall for a double tap", async () => {
+  const app = await renderStation("free", [SAONE, SEINE, ORB]);
+  const star = screen.getByLabelText(ADD);
+
+  await act(async () => {
+    fireEvent.press(star);
+    fireEvent.press(star);
+  });
+
+  await act(async () => router.back());
+  expect(app.getPathname()).toBe(`/station/${AIN.code}`);
 });
 
 it("adds a premium user's fourth", async () => {

@@ -67,7 +67,7 @@ export function FavouriteList({ favourites, renderAlertStatus, onRefresh }: Prop
           <ReorderableItem
             index={index}
             itemCount={favourites.length}
-            onPress={() => router.push(`/station/${item.station.code}`)}
+            onPress={() => router.navigate(`/station/${item.station.code}`)}
             onMove={(targetIndex) => moveFavourite(index, targetIndex)}
           >
             <FavouriteCard favourite={item} alertStatus={renderAlertStatus(item)} />

@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { MAX_FREE_FAVOURITE_COUNT } from "@/domain/favourites/limits";
 import { useAccess } from "@/premium/hooks/useAccess";
+import { openPaywall } from "@/premium/openPaywall";
 import { RowGroup } from "@/ui/content/Card";
 import { Row } from "@/ui/content/Row";
 import { Text } from "@/ui/Text";
@@ -22,7 +22,7 @@ export function FavouriteListFooter({ favouriteCount }: { favouriteCount: number
             icon="star"
             title={t("freeLimit.title", { used: favouriteCount, limit: MAX_FREE_FAVOURITE_COUNT })}
             subtitle={t("freeLimit.message")}
-            onPress={() => router.push("/paywall")}
+            onPress={openPaywall}
           />
         </RowGroup>
       )}

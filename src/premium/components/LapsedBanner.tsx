@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAccess } from "@/premium/hooks/useAccess";
+import { openPaywall } from "@/premium/openPaywall";
 import { Banner } from "@/ui/feedback/Banner";
 
 /** Offers renewal to a lapsed user. Renders nothing for anyone else. */
@@ -15,7 +15,7 @@ export function LapsedBanner({ message }: { message?: string }): ReactNode {
       icon="lock-closed-outline"
       tone="warning"
       message={message ?? t("access.lapsed")}
-      action={{ label: t("access.renew"), onPress: () => router.push("/paywall") }}
+      action={{ label: t("access.renew"), onPress: openPaywall }}
     />
   );
 }

@@ -22,8 +22,8 @@ export function PaywallLinks({ checkout }: { checkout: Checkout }): ReactNode {
           onPress={() => checkout.startCheckout({ type: "restore" })}
         />
       )}
-      <PaywallLink label={t("terms")} onPress={() => router.push("/legal/terms")} />
-      <PaywallLink label={t("privacy")} onPress={() => router.push("/legal/privacy")} />
+      <PaywallLink label={t("terms")} onPress={() => router.navigate("/legal/terms")} />
+      <PaywallLink label={t("privacy")} onPress={() => router.navigate("/legal/privacy")} />
     </View>
   );
 }

@@ -1,9 +1,10 @@
-import { router, useIsFocused } from "expo-router";
+import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 
 import { useAccount } from "@/account/hooks/useAccount";
 import { openSignInAndReturn } from "@/account/openSignIn";
 import { type Access, useAccess } from "@/premium/hooks/useAccess";
+import { openPaywall } from "@/premium/openPaywall";
 
 type Requirement = "account" | "premium";
 
@@ -35,7 +36,7 @@ export function useGatedAction<Args extends unknown[]>(
     }
     pendingCall.current = { args, blockedBy: unmetRequirement };
     if (unmetRequirement === "account") openSignInAndReturn();
-    else router.push("/paywall");
+    else openPaywall();
   }
 
   const resumeAction = useEffectEvent(() => {
