@@ -3,6 +3,7 @@ import { millisecondsInDay } from "date-fns/constants";
 
 import { ApiError, type ApiErrorReason } from "@/domain/api/ApiError";
 import { buildFavourite } from "@/test/support/app/favourites";
+import { pressButton } from "@/test/support/app/formActions";
 import { renderApp } from "@/test/support/app/renderApp";
 import { AIN, buildAccount } from "@/test/support/app/sampleData";
 
@@ -39,10 +40,6 @@ async function renderPaywall(options: Parameters<typeof renderApp>[0] = {}) {
     return act(async () => listener(RECEIPT));
   }
   return { ...app, billing, grantPremium, reportReceipt };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 function createRefusal(reason: ApiErrorReason) {
@@ -167,6 +164,19 @@ describe("entitlement", () => {
 
     await app.reportReceipt();
 
+    expect(await screen.findByText(ACTIVE_TEXT)).toBeVisible();
+  });
+
+  it("ignores an account response that predates the purchase", async () => {
+    let resolveRequest;
+    const getAccount = () => new Promise((resolve) => (resolveRequest = resolve));
+    const app = await renderPaywall({ path: "/settings", handlers: { getAccount } });
+    await app.reportReceipt();
+    await screen.findByText(/^Active until/);
+
+    resolveRequest(buildAccount("free"));
+
+    await pressButton("Amont Premium");
     expect(await screen.findByText(ACTIVE_TEXT)).toBeVisible();
   });
 

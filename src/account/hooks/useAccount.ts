@@ -17,7 +17,12 @@ export function useAccount(): UseQueryResult<Account> {
 }
 
 /** Returns a function that caches an account that the server has just returned. */
-export function useSetAccount(): (account: Account) => void {
+export function useSetAccount(): (account: Account) => Promise<void> {
   const queryClient = useQueryClient();
-  return (account) => queryClient.setQueryData(buildUserQueryKey(account.id, "account"), account);
+  return async (account) => {
+    const queryKey = buildUserQueryKey(account.id, "account");
+    // Closing the store's payment sheet starts a refresh, whose response predates the purchase.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, account);
+  };
 }
