@@ -11,6 +11,7 @@ import { useCaptureRecovery } from "@/photos/captureRecovery";
 import { useEntitlementSync } from "@/premium/hooks/useEntitlementSync";
 import { RECORD_KINDS } from "@/recordKinds";
 import { isAboveModal, MODAL_OPTIONS, MODAL_ROUTES } from "@/routeOptions";
+import { useDeletionCleanup } from "@/settings/hooks/useDeletionCleanup";
 import { ToastHost } from "@/ui/feedback/Toast";
 import { NavigationTheme } from "@/ui/layout/NavigationTheme";
 import { useColors } from "@/ui/theme";
@@ -33,6 +34,7 @@ export default function RootLayout(): ReactNode {
   usePushRegistration();
   useNotificationTaps();
   useOutboxRunner(RECORD_KINDS, userId);
+  useDeletionCleanup(RECORD_KINDS);
   useEffect(() => hideSplashScreen(), []);
   useCaptureRecovery();
 

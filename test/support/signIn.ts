@@ -9,7 +9,7 @@ export async function createSession(server: TestServer, method: string, body: ob
   const { idToken } = await callAuthApi(method, body);
   const claims = await getAuth().verifyIdToken(idToken);
   const call = createDirectClient(server.services, claims);
-  return { userId: claims.uid, authTime: claims.auth_time, idToken, call };
+  return { userId: claims.uid, authTime: claims.auth_time, call };
 }
 
 /** Requests a code for `email` and returns the one that the SMTP server received. */

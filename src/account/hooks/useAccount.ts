@@ -17,12 +17,12 @@ export function useAccount(): UseQueryResult<Account> {
 }
 
 /** Returns a function that caches an account that the server has just returned. */
-export function useSetAccount(): (account: Account) => Promise<void> {
+export function useSetAccount(): (account: Account) => void {
   const queryClient = useQueryClient();
-  return async (account) => {
+  return (account) => {
     const queryKey = buildUserQueryKey(account.id, "account");
     // Closing the store's payment sheet starts a refresh, whose response predates the purchase.
-    await queryClient.cancelQueries({ queryKey });
+    void queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, account);
   };
 }

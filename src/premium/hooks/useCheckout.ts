@@ -29,8 +29,8 @@ export function useCheckout(): Checkout {
   const { mutate, data, error, isPending, variables } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: (request: CheckoutRequest) => runCheckout(services, request),
-    async onSuccess(outcome) {
-      if ("account" in outcome) await setAccount(outcome.account);
+    onSuccess(outcome) {
+      if ("account" in outcome) setAccount(outcome.account);
     },
   });
 

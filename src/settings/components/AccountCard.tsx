@@ -23,12 +23,12 @@ export function AccountCard({ email }: { email: string }): ReactNode {
       <Row
         icon="person"
         title={t("pseudonym.title")}
-        onPress={() => router.push("/settings/pseudonym")}
+        onPress={() => router.navigate("/settings/pseudonym")}
       />
       <Row
         icon="key"
         title={t("password.title")}
-        onPress={() => router.push("/settings/password")}
+        onPress={() => router.navigate("/settings/password")}
       />
     </RowGroup>
   );

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +6,7 @@ import { useAccount } from "@/account/hooks/useAccount";
 import { useErrorMessage } from "@/i18n/useErrorMessage";
 import { useFormatters } from "@/i18n/useFormatters";
 import { useAccess } from "@/premium/hooks/useAccess";
+import { openPaywall } from "@/premium/openPaywall";
 import { RowGroup } from "@/ui/content/Card";
 import { Row } from "@/ui/content/Row";
 import { Button } from "@/ui/controls/Button";
@@ -19,10 +19,6 @@ const ICON_COLORS = {
   premium: "success",
   lapsed: "rising",
 } as const;
-
-function openPaywall(): void {
-  router.push("/paywall");
-}
 
 export function PremiumCard(): ReactNode {
   const { t } = useTranslation(["settings", "common"]);

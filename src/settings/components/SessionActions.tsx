@@ -7,6 +7,7 @@ import { ActivityIndicator } from "react-native";
 import { useErrorMessage } from "@/i18n/useErrorMessage";
 import { outboxStore } from "@/outbox/outboxStore";
 import { useServices } from "@/services/AppServices";
+import { deletionStore } from "@/settings/deletionStore";
 import { RowGroup } from "@/ui/content/Card";
 import { Row } from "@/ui/content/Row";
 import { showToast } from "@/ui/feedback/Toast";
@@ -18,7 +19,11 @@ export function SessionActions(): ReactNode {
   const colors = useColors();
   const getErrorMessage = useErrorMessage();
   const signOut = useMutation({
-    mutationFn: () => auth.signOut(),
+    mutationFn() {
+      // The end of this session must not count as the success of an earlier deletion request.
+      deletionStore.request = null;
+      return auth.signOut();
+    },
     onError: (error) => showToast(getErrorMessage(error)),
   });
 
@@ -46,7 +51,7 @@ export function SessionActions(): ReactNode {
         iconColor="error"
         title={t("deletion.title")}
         titleColor="error"
-        onPress={() => router.push("/settings/delete-account")}
+        onPress={() => router.navigate("/settings/delete-account")}
       />
     </RowGroup>
   );

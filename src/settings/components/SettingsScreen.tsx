@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactNode {
         {user ? <AccountCard email={user.email} /> : <SignInCard />}
         <PremiumCard />
         <RowGroup>
-          <Row icon="warning" title={t("reports")} onPress={() => router.push("/reports")} />
+          <Row icon="warning" title={t("reports")} onPress={() => router.navigate("/reports")} />
         </RowGroup>
         <PermissionSection />
         <Section title={t("about")}>
@@ -34,17 +34,17 @@ export function SettingsScreen(): ReactNode {
             <Row
               icon="shield-checkmark"
               title={t("legal:privacy.title")}
-              onPress={() => router.push("/legal/privacy")}
+              onPress={() => router.navigate("/legal/privacy")}
             />
             <Row
               icon="document-text"
               title={t("legal:terms.title")}
-              onPress={() => router.push("/legal/terms")}
+              onPress={() => router.navigate("/legal/terms")}
             />
             <Row
               icon="library"
               title={t("legal:credits.title")}
-              onPress={() => router.push("/legal/credits")}
+              onPress={() => router.navigate("/legal/credits")}
             />
           </RowGroup>
         </Section>

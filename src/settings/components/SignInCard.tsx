@@ -11,7 +11,7 @@ export function SignInCard(): ReactNode {
   return (
     <Card>
       <Profile icon="person" title={t("account")} subtitle={t("signInMessage")} />
-      <Button label={t("common:actions.signIn")} onPress={() => router.push("/sign-in")} />
+      <Button label={t("common:actions.signIn")} onPress={() => router.navigate("/sign-in")} />
     </Card>
   );
 }

@@ -1,26 +1,20 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 
-import { getOutbox } from "@/outbox/outboxStore";
+import { useUserId } from "@/account/session";
 import { useServices } from "@/services/AppServices";
-import { clearSendAttempt } from "@/sos/sendAttempt";
-import { warnStorageFailure } from "@/storage/storedValue";
-import { showToast } from "@/ui/feedback/Toast";
+import { deletionStore } from "@/settings/deletionStore";
 
-/** Returns a mutation that deletes the account on the server, then its data on this phone. */
+/** Returns a mutation that deletes the account and signs out. `useDeletionCleanup` does the rest. */
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  const { t } = useTranslation("settings");
   const { auth, backend } = useServices();
+  const userId = useUserId();
   return useMutation({
     async mutationFn() {
-      // Read first, because the outbox closes as soon as Firebase reports the user as deleted.
-      const outbox = getOutbox();
+      if (userId === null) return;
+      deletionStore.request = { userId, sentAt: Date.now() };
       await backend.call("deleteAccount", null);
-      await outbox.removeAllEntries().catch(warnStorageFailure);
-      clearSendAttempt();
       await auth.signOut();
     },
-    onSuccess: () => showToast(t("deletion.done")),
     // The server may have deleted the account although its response was lost.
     onError: () => void auth.verifySession(),
   });
