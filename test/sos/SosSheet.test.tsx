@@ -190,6 +190,20 @@ describe("active alert", () => {
     expect(await screen.findByRole("button", { name: "SOS, 2 notified" })).toBeVisible();
   });
 
+  it("prompts for 112 if the network is lost before any push is confirmed", async () => {
+    const getSentDistressAlert = () => buildSentAlert({ notifiedCount: 0, isNotifying: true });
+    const app = await renderSheet({ handlers: { getSentDistressAlert } });
+    await screen.findByText("Sending the alert…");
+    await app.setForeground(false);
+    await app.setOnline(false);
+    const clockMock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 5_000);
+
+    await app.setForeground(true);
+    clockMock.mockRestore();
+
+    expect(await screen.findByText("Nobody could be notified")).toBeVisible();
+  });
+
   it("can be cancelled after a lapse", async () => {
     await renderSheet({ status: "lapsed", handlers });
 

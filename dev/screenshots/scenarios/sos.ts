@@ -45,6 +45,16 @@ export const sosScenarios: Record<string, Scenario> = {
     await driver.saveScreenshot("denied");
   },
 
+  async "sos-locating"(driver) {
+    await driver.page.addInitScript(
+      "navigator.geolocation.getCurrentPosition = navigator.geolocation.watchPosition = () => 0",
+    );
+    await openSheetAsPremium(driver);
+    await sendAlert(driver);
+    await driver.waitForText(driver.messages.sos.status.locating.message);
+    await driver.saveScreenshot();
+  },
+
   async "sos-alert"(driver) {
     const { backend, messages, pressControl, saveScreenshot, waitForText } = driver;
     const position = await moveToUnusedPosition(driver);
@@ -112,7 +122,22 @@ export const sosScenarios: Record<string, Scenario> = {
     await getDistressRef(id).update({ expiresAt: Date.now() });
     await waitForText(messages.distress.ended.expired.title);
     await saveScreenshot("expired");
+    await getDistressRef(id).update({ state: "resolved" });
+    await openApp(`/distress/${id}`);
+    await waitForText(messages.distress.ended.resolved.title);
+    await saveScreenshot("cancelled");
     await openApp(`/distress/${randomUUID()}`);
     await saveScreenshot("unavailable");
+  },
+
+  async "sos-distress-request"(driver) {
+    const { messages, createUser, openApp, saveScreenshot, waitForText } = driver;
+    await driver.failFunction("getDistressAlert");
+    await openApp(`/distress/${randomUUID()}`, await createUser("premium", { isEmpty: true }));
+    await waitForText(messages.common.loadFailed);
+    await saveScreenshot("error");
+    await driver.stallFunction("getDistressAlert");
+    await openApp(`/distress/${randomUUID()}`);
+    await saveScreenshot("loading");
   },
 };

@@ -39,7 +39,7 @@ export const fr: typeof en = {
   editTitle: "Point de sortie",
   newTitle: "Nouveau point",
   marker: "Point de sortie\u00a0: {{label}}",
-  addHere: "Ajouter une sortie ici",
+  addHere: "Ajouter un point de sortie",
   showOnMap: "Voir {{label}} sur la carte",
   summary: {
     nearest: "Sortie à {{direction}}",

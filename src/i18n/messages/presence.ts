@@ -12,9 +12,9 @@ export const en = {
 export const fr: typeof en = {
   visibleToOthers: "Visible des autres",
   turnedOn:
-    "Vous êtes un point anonyme et recevez les SOS à moins de 5\u00a0km, jusqu'à 15\u00a0min après avoir quitté la carte.",
+    "Votre point est visible, sans votre pseudo. Vous recevez les SOS à moins de 5\u00a0km, jusqu'à 15\u00a0min après avoir quitté la carte.",
   turnedOnWithoutPush:
-    "Vous êtes un point anonyme. Sans notifications, les SOS ne s'affichent que sur la carte.",
+    "Votre point est visible, sans votre pseudo. Sans notifications, les SOS ne s'affichent que sur la carte.",
   turnedOff: "Votre point est masqué. Vous ne recevrez plus de SOS d'ici 15\u00a0min.",
   stillHidden: "Votre point reste masqué. {{reason}}",
   stillVisible: "Vous êtes toujours visible. {{reason}}",

@@ -17,7 +17,7 @@ import { Text } from "@/ui/Text";
 
 type Props = { alert: ActiveDistressAlert; fix: Fix | null | undefined };
 
-/** Who needs help, since when, and where they are from the user's `fix`. */
+/** Shows the sender, the alert's age, and its distance and bearing from the user's `fix`. */
 export function DistressSummary({ alert, fix }: Props): ReactNode {
   const { t } = useTranslation("distress");
   const { formatAge, formatDistance, formatTime } = useFormatters();

@@ -41,8 +41,8 @@ export function SentAlertCard({ alert, children }: Props): ReactNode {
   const { formatTime } = useFormatters();
   const { notifiedCount, acknowledgedCount } = alert;
   const notifiedLabel = t("sent.notified", { count: notifiedCount });
-  const comingLabel = t("sent.coming", { count: acknowledgedCount });
-  useAnnouncement(`${notifiedCount} ${notifiedLabel}, ${acknowledgedCount} ${comingLabel}`);
+  const acknowledgedLabel = t("sent.acknowledged", { count: acknowledgedCount });
+  useAnnouncement(`${notifiedCount} ${notifiedLabel}, ${acknowledgedCount} ${acknowledgedLabel}`);
   useHapticOnIncrease(acknowledgedCount);
 
   return (
@@ -62,7 +62,7 @@ export function SentAlertCard({ alert, children }: Props): ReactNode {
         <Counter count={notifiedCount} label={notifiedLabel} color="text" />
         <Counter
           count={acknowledgedCount}
-          label={comingLabel}
+          label={acknowledgedLabel}
           color={acknowledgedCount > 0 ? "success" : "textMuted"}
         />
       </View>

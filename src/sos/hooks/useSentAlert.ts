@@ -29,7 +29,7 @@ export function useSentAlert(): SentAlertState {
   const now = useNow();
   const attempt = useSendAttempt(userId);
   const {
-    data: alert = null,
+    data: cachedAlert = null,
     dataUpdatedAt,
     isError,
   } = useQuery({
@@ -43,6 +43,8 @@ export function useSentAlert(): SentAlertState {
     },
     meta: { isPersisted: true },
   });
+  // Once a refresh fails, `isNotifying` would show "sending" indefinitely, with no retry.
+  const alert = cachedAlert && isError ? { ...cachedAlert, isNotifying: false } : cachedAlert;
   return { state: getSosState(attempt, alert, now), outdatedSince: isError ? dataUpdatedAt : null };
 }
 
