@@ -38,6 +38,12 @@ export const catchKind: RecordKind<CatchInput> = {
     await cacheChange(context, { id, record: null });
   },
 
+  isRecordCached({ queryClient, userId }, id) {
+    const log =
+      queryClient.getQueryData<CatchLog>(buildCatchLogQueryKey(userId)) ?? EMPTY_CATCH_LOG;
+    return log.catches.some((record) => record.id === id);
+  },
+
   releaseInput({ services }, input, replacement) {
     for (const photoId of difference(input.photoIds, replacement?.photoIds ?? [])) {
       services.photos.deletePhoto(photoId);

@@ -1,7 +1,11 @@
 import type { QueryKey } from "@tanstack/react-query";
 
 import { buildUserQueryKey } from "@/api/queryKeys";
-import { type ExitPointInput, exitPointSchema } from "@/domain/exitPoints/exitPoint";
+import {
+  type ExitPoint,
+  type ExitPointInput,
+  exitPointSchema,
+} from "@/domain/exitPoints/exitPoint";
 import { cacheListRecord } from "@/outbox/listCache";
 import type { RecordKind } from "@/outbox/RecordKind";
 
@@ -21,5 +25,10 @@ export const exitPointKind: RecordKind<ExitPointInput> = {
   async deleteRecord({ call, queryClient, userId }, id) {
     await call("deleteExitPoint", { id });
     await cacheListRecord(queryClient, buildExitPointsKey(userId), id, null);
+  },
+
+  isRecordCached({ queryClient, userId }, id) {
+    const exitPoints = queryClient.getQueryData<ExitPoint[]>(buildExitPointsKey(userId)) ?? [];
+    return exitPoints.some((exitPoint) => exitPoint.id === id);
   },
 };

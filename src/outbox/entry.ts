@@ -17,11 +17,14 @@ export type OutboxEntry<Input extends RecordInput = RecordInput> = Write<Input> 
   errorReason: ApiErrorReason | null;
 };
 
+export function isRefusalReason(reason: ApiErrorReason): boolean {
+  // A request has no token when the token's refresh fails, so `unauthenticated` is not final.
+  return reason !== "unauthenticated" && !isTransientReason(reason);
+}
+
 /** Returns true if the server refused `entry`, which is then sent again only on request. */
 export function isEntryRefused({ errorReason }: OutboxEntry): boolean {
-  // A request has no token when the token's refresh fails, so `unauthenticated` is not final.
-  if (errorReason === null || errorReason === "unauthenticated") return false;
-  return !isTransientReason(errorReason);
+  return errorReason !== null && isRefusalReason(errorReason);
 }
 
 export function isSameRecord(first: Write, second: Write): boolean {

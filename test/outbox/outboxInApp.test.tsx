@@ -2,8 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { catchKind } from "@/catches/catchKind";
-import { ApiError } from "@/domain/api/ApiError";
-import { queueSave } from "@/outbox/outboxStore";
+import { ApiError, type ApiErrorReason } from "@/domain/api/ApiError";
+import { outboxStore, queueDeletion, queueSave } from "@/outbox/outboxStore";
 import { buildCatchHandlers } from "@/test/support/app/catchHandlers";
 import { AUTH_USER } from "@/test/support/app/fakeAuth";
 import { renderApp } from "@/test/support/app/renderApp";
@@ -84,6 +84,38 @@ it("returns to the list after a new catch is discarded", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Discard" }));
 
   expect(await screen.findByText("Log your first catch")).toBeVisible();
+});
+
+describe("a failed deletion", () => {
+  async function deleteQueuedCatch(reason: ApiErrorReason, { isSentFirst = false } = {}) {
+    const app = await renderQueuedCatch();
+    const { recordId } = outboxStore.state.entries[0];
+    if (isSentFirst) {
+      await app.setOnline(true);
+      await screen.findByText("13.7 m³/s");
+    }
+    app.handlers.deleteCatch = () => Promise.reject(new ApiError(reason, "Injected failure"));
+    await act(() => queueDeletion(catchKind, recordId));
+    await app.setOnline(true);
+  }
+
+  it("leaves the outbox if it is refused for a catch that was never sent", async () => {
+    await deleteQueuedCatch("premium-required");
+
+    await waitFor(() => expect(outboxStore.state.entries).toHaveLength(0));
+  });
+
+  it("is shown if it is refused for a catch that the server holds", async () => {
+    await deleteQueuedCatch("premium-required", { isSentFirst: true });
+
+    expect(await screen.findByText("Not sent")).toBeVisible();
+  });
+
+  it("stays in the outbox after a network error", async () => {
+    await deleteQueuedCatch("network");
+
+    await waitFor(() => expect(outboxStore.state.entries[0]?.errorReason).toBe("network"));
+  });
 });
 
 it("sends a catch after its account signs in again", async () => {
