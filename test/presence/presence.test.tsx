@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { DEV_POSITION } from "@/dev/backend/config";
 import type { PremiumStatus } from "@/domain/account/account";
 import { ApiError } from "@/domain/api/ApiError";
+import { getMapProps, listMapPoints } from "@/test/support/app/fakeMapView";
 import { renderApp } from "@/test/support/app/renderApp";
 import { buildAccount } from "@/test/support/app/sampleData";
 import { NEARBY_POSITION } from "@/test/support/app/sampleDistress";
@@ -109,4 +110,39 @@ it("says that the user is still visible if turning visibility off fails", async 
 
   expect(await screen.findByText(/^You are still visible/)).toBeVisible();
   await waitFor(() => expect(getToggleValue()).toBe(true));
+});
+
+describe("when the dots are 2 min old and their refresh fails", () => {
+  const NOTICE_TEXT = /^Nearby users can't be loaded/;
+  let app: Awaited<ReturnType<typeof renderApp>>;
+
+  beforeEach(async () => {
+    const handlers = { listNearbyUsers: () => [NEARBY_POSITION] };
+    app = await renderApp({ path: "/map", status: "premium", handlers });
+    await waitFor(() => expect(listMapPoints("nearbyUsers")).toHaveLength(1));
+    app.handlers.listNearbyUsers = () => Promise.reject(new ApiError("network", "Timed out"));
+    await app.setForeground(false);
+    jest.spyOn(Date, "now").mockReturnValue(Date.now() + 120_000);
+    await app.setForeground(true);
+  });
+
+  afterEach(() => jest.spyOn(Date, "now").mockRestore());
+
+  it("shows a notice", async () => {
+    expect(await screen.findByText(NOTICE_TEXT)).toBeVisible();
+  });
+
+  it("removes the 5 km circle", async () => {
+    await screen.findByText(NOTICE_TEXT);
+
+    expect(getMapProps().circles.map(({ id }) => id)).not.toContain("nearbyArea");
+  });
+
+  it("removes the notice after a successful refresh", async () => {
+    await screen.findByText(NOTICE_TEXT);
+
+    app.handlers.listNearbyUsers = () => [];
+
+    await waitFor(() => expect(screen.queryByText(NOTICE_TEXT)).not.toBeOnTheScreen());
+  });
 });

@@ -21,6 +21,7 @@ export const en = {
     noFix: "Your position can't be found. Check that location is on, and move into the open.",
     staleFix: "Your position was last found {{age}}.",
     offline: "Offline. Parts of the map may be missing.",
+    nearbyUnavailable: "Nearby users can't be loaded. Trying again…",
     lapsed: "Your Premium has ended. The map is read-only.",
   },
 };
@@ -49,6 +50,7 @@ export const fr: typeof en = {
     noFix: "Position introuvable. Vérifiez la localisation et placez-vous à découvert.",
     staleFix: "Dernière position relevée {{age}}.",
     offline: "Hors ligne. La carte peut être incomplète.",
+    nearbyUnavailable: "Impossible de voir qui est à proximité. Nouvel essai en cours…",
     lapsed: "Premium a pris fin. La carte est en consultation seule.",
   },
 };

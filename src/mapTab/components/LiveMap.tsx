@@ -14,6 +14,7 @@ import { useMapContent } from "@/mapTab/hooks/useMapContent";
 import { useMapRegion } from "@/mapTab/hooks/useMapRegion";
 import { useAccess } from "@/premium/hooks/useAccess";
 import { VisibilityToggle } from "@/presence/components/VisibilityToggle";
+import { usePresence } from "@/presence/hooks/usePresence";
 import { useServices } from "@/services/AppServices";
 import { DistressBanner } from "@/sos/components/DistressBanner";
 import { SosButton } from "@/sos/components/SosButton";
@@ -32,7 +33,8 @@ export function LiveMap(): ReactNode {
   const isLongPressEnabled = useAccess() === "premium" && MapView !== null;
   const fix = useLiveFix();
   const position = fix ?? null;
-  const { fallbackCenter, ...content } = useMapContent(position);
+  const nearbyUsers = usePresence(position);
+  const { fallbackCenter, ...content } = useMapContent(position, nearbyUsers);
   const { region, revision } = useMapRegion(position, fallbackCenter);
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -51,7 +53,7 @@ export function LiveMap(): ReactNode {
         <View style={styles.header}>
           <View style={styles.notices}>
             <VisibilityToggle />
-            <MapNotice fix={fix} />
+            <MapNotice fix={fix} areNearbyUsersUnavailable={nearbyUsers.isUnavailable} />
           </View>
           <MapControls position={position} />
         </View>

@@ -15,8 +15,10 @@ import { useIsOnline } from "@/ui/hooks/useIsOnline";
 import { useNow } from "@/ui/hooks/useNow";
 import { CONTROL_RADIUS, defineThemedStyles, FLOATING_SHADOW } from "@/ui/theme";
 
+type MapNoticeProps = { fix: Fix | null | undefined; areNearbyUsersUnavailable: boolean };
+
 /** Shows only the most important notice, because several would cover the map. */
-export function MapNotice({ fix }: { fix: Fix | null | undefined }): ReactNode {
+export function MapNotice({ fix, areNearbyUsersUnavailable }: MapNoticeProps): ReactNode {
   const { t } = useTranslation(["map", "common"]);
   const { formatAge } = useFormatters();
   const styles = useStyles();
@@ -47,7 +49,13 @@ export function MapNotice({ fix }: { fix: Fix | null | undefined }): ReactNode {
       const message = t("notices.staleFix", { age: formatAge(fix.time, now) });
       return <Banner icon="locate-outline" tone="warning" message={message} />;
     }
-    return isOnline ? null : <Banner icon="cloud-offline-outline" message={t("notices.offline")} />;
+    if (!isOnline) return <Banner icon="cloud-offline-outline" message={t("notices.offline")} />;
+    if (areNearbyUsersUnavailable) {
+      return (
+        <Banner icon="people-outline" tone="warning" message={t("notices.nearbyUnavailable")} />
+      );
+    }
+    return null;
   }
 
   const notice = renderNotice();

@@ -9,19 +9,19 @@ import { useCatchLayer } from "@/mapTab/hooks/useCatchLayer";
 import { useExitPointLayer } from "@/mapTab/hooks/useExitPointLayer";
 import { useStationLayer } from "@/mapTab/hooks/useStationLayer";
 import { useAccess } from "@/premium/hooks/useAccess";
-import { usePresence } from "@/presence/hooks/usePresence";
+import type { NearbyUsers } from "@/presence/hooks/useNearbyUsers";
 import type { MapCircle, MapMarker, PointLayer } from "@/services/map/MapViewProps";
 import { useDistressMarkers } from "@/sos/hooks/useDistressMarkers";
 import { useColors } from "@/ui/theme";
 
 type MapContent = Required<Pick<IgnMapProps, "circles" | "labels" | "markers" | "pointLayers">>;
 
-function useCircles(fix: Fix | null): MapCircle[] {
+function useCircles(fix: Fix | null, nearbyUsers: NearbyUsers): MapCircle[] {
   const colors = useColors();
   const access = useAccess();
   const circles: MapCircle[] = [];
-  // After a lapse no dots are loaded, and an empty circle would say that nobody is nearby.
-  if (fix && access === "premium") {
+  // After a lapse or a failure no dots are loaded, and an empty circle would mean "nobody nearby".
+  if (fix && access === "premium" && !nearbyUsers.isUnavailable) {
     circles.push({
       id: "nearbyArea",
       center: fix,
@@ -50,24 +50,27 @@ function useUserMarkers(fix: Fix | null): MapMarker[] {
   ];
 }
 
-function useNearbyUserLayer(fix: Fix | null): PointLayer {
+function useNearbyUserLayer({ positions }: NearbyUsers): PointLayer {
   const colors = useColors();
   return {
     id: "nearbyUsers",
-    points: usePresence(fix).map((position, index) => ({ ...position, id: String(index) })),
+    points: positions.map((position, index) => ({ ...position, id: String(index) })),
     color: colors.nearbyUser,
     outlineColor: colors.markerOutline,
   };
 }
 
 /** Returns everything that the Map tab draws. Later layers and markers cover earlier ones. */
-export function useMapContent(fix: Fix | null): MapContent & { fallbackCenter?: Position } {
+export function useMapContent(
+  fix: Fix | null,
+  nearbyUsers: NearbyUsers,
+): MapContent & { fallbackCenter?: Position } {
   const exitPoints = useExitPointLayer();
   const stations = useStationLayer();
   const catches = useCatchLayer();
   return {
-    circles: useCircles(fix),
-    pointLayers: [catches.layer, stations.layer, useNearbyUserLayer(fix), exitPoints.layer],
+    circles: useCircles(fix, nearbyUsers),
+    pointLayers: [catches.layer, stations.layer, useNearbyUserLayer(nearbyUsers), exitPoints.layer],
     labels: [...exitPoints.labels, ...stations.labels, ...catches.labels],
     markers: [...useUserMarkers(fix), ...useDistressMarkers()],
     fallbackCenter: exitPoints.layer.points[0] ?? stations.layer.points[0],
