@@ -8,4 +8,5 @@ export const browserSharing: Sharing = {
     link.download = fileName;
     link.click();
   },
+  deleteSharedFiles: async () => undefined,
 };

@@ -6,6 +6,7 @@ import { object, string } from "yup";
 import { isOtherUserQueryKey } from "@/api/queryKeys";
 import { useServices } from "@/services/AppServices";
 import type { AuthUser } from "@/services/auth/AuthService";
+import type { Sharing } from "@/services/sharing/Sharing";
 import { createPersistedStore } from "@/storage/persistedStore";
 import { warnStorageFailure } from "@/storage/storedValue";
 import { useStore } from "@/storage/useStore";
@@ -25,25 +26,28 @@ export function useUserId(): string | null {
   return useSessionUser()?.id ?? null;
 }
 
-function handleSessionEnd(queryClient: QueryClient): void {
+function handleSessionEnd(queryClient: QueryClient, sharing: Sharing): void {
   // A mutation that waits for its turn would be sent with the next user's token.
   queryClient.getMutationCache().clear();
   Image.clearDiskCache().catch(warnStorageFailure);
+  sharing.deleteSharedFiles().catch(warnStorageFailure);
 }
 
 /** Follows the auth service, and removes the cached data of every user but the current one. */
 export function useSessionSync(): void {
-  const { auth } = useServices();
+  const { auth, sharing } = useServices();
   const queryClient = useQueryClient();
   const userId = useUserId();
 
   useEffect(
     () =>
       auth.onUserChange((user) => {
-        if (sessionStore.user && sessionStore.user.id !== user?.id) handleSessionEnd(queryClient);
+        if (sessionStore.user && sessionStore.user.id !== user?.id) {
+          handleSessionEnd(queryClient, sharing);
+        }
         sessionStore.user = user;
       }),
-    [auth, queryClient],
+    [auth, queryClient, sharing],
   );
   useEffect(() => {
     queryClient.removeQueries({

@@ -12,6 +12,7 @@ import { useEntitlementSync } from "@/premium/hooks/useEntitlementSync";
 import { RECORD_KINDS } from "@/recordKinds";
 import { isAboveModal, MODAL_OPTIONS, MODAL_ROUTES } from "@/routeOptions";
 import { useDeletionCleanup } from "@/settings/hooks/useDeletionCleanup";
+import { useSendAttemptCleanup } from "@/sos/sendAttempt";
 import { ToastHost } from "@/ui/feedback/Toast";
 import { NavigationTheme } from "@/ui/layout/NavigationTheme";
 import { useColors } from "@/ui/theme";
@@ -35,6 +36,7 @@ export default function RootLayout(): ReactNode {
   useNotificationTaps();
   useOutboxRunner(RECORD_KINDS, userId);
   useDeletionCleanup(RECORD_KINDS);
+  useSendAttemptCleanup(userId);
   useEffect(() => hideSplashScreen(), []);
   useCaptureRecovery();
 

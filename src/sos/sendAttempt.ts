@@ -1,4 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { useEffect } from "react";
 import { number, object, type ObjectSchema, string } from "yup";
 
 import { type ApiErrorReason, getErrorReason } from "@/domain/api/ApiError";
@@ -38,6 +39,14 @@ export function useSendAttempt(userId: string | null): SendAttempt | null {
 
 export function clearSendAttempt(): void {
   attemptStore.attempt = null;
+}
+
+/** Removes the attempt of any user but `userId`, also one that fails after its session has ended. */
+export function useSendAttemptCleanup(userId: string | null): void {
+  const senderId = useStore(attemptStore).attempt?.userId;
+  useEffect(() => {
+    if (senderId !== undefined && senderId !== userId) clearSendAttempt();
+  }, [senderId, userId]);
 }
 
 /**

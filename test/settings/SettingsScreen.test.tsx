@@ -79,6 +79,31 @@ describe("sign-out", () => {
     await waitFor(() => expect(clearDiskCache).toHaveBeenCalledTimes(1));
   });
 
+  it("deletes the exported catch logs", async () => {
+    const { services } = await renderApp({ path, status: "premium" });
+
+    await pressButton("Sign out");
+
+    await waitFor(() => expect(services.sharing.deleteSharedFiles).toHaveBeenCalledTimes(1));
+  });
+
+  it("removes a failed SOS message", async () => {
+    const attempt = {
+      alertId: "alert-1",
+      userId: AUTH_USER.id,
+      message: "Stuck on a gravel bank",
+      startedAt: Date.now(),
+      status: "notSent",
+      failure: "noPosition",
+    };
+    await AsyncStorage.setItem("store:distressAttempt", JSON.stringify({ attempt }));
+    await renderApp({ path, status: "premium" });
+
+    await pressButton("Sign out");
+
+    await waitFor(async () => expect(await listStoredUserData()).toEqual([]));
+  });
+
   it("keeps unsent changes", async () => {
     const key = await storeOutboxEntry(AUTH_USER.id);
     await renderApp({ path, status: "premium" });

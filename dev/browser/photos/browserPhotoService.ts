@@ -17,6 +17,7 @@ export const browserPhotoService = createPhotoService({
     const response = await fetch(temporaryUri);
     localStorage.setItem(KEY_PREFIX + photoId, await readDataUrl(await response.blob()));
   },
+  deletePickerCopy: (uri) => URL.revokeObjectURL(uri),
   getPhotoUri: (photoId) => localStorage.getItem(KEY_PREFIX + photoId),
   readPhoto: async (photoId) => localStorage.getItem(KEY_PREFIX + photoId)?.split(",")[1] ?? null,
   deletePhoto: (photoId) => localStorage.removeItem(KEY_PREFIX + photoId),

@@ -9,6 +9,8 @@ const JPEG_QUALITY = 0.7;
 
 type PhotoStorage = PhotoFiles & {
   savePhoto(photoId: string, temporaryUri: string): Promise<void>;
+  /** Deletes the picker's copy of an original, which can hold GPS tags. */
+  deletePickerCopy(uri: string): void;
 };
 
 /** Re-encodes from the pixels, which converts HEIC and drops every tag, GPS tags included. */
@@ -27,13 +29,18 @@ async function convertToJpeg(uri: string): Promise<string> {
 }
 
 /** Returns a service that saves the photos of the system's camera and picker in `storage`. */
-export function createPhotoService({ savePhoto, ...files }: PhotoStorage): PhotoService {
+export function createPhotoService({
+  savePhoto,
+  deletePickerCopy,
+  ...files
+}: PhotoStorage): PhotoService {
   async function saveAssets(assets: ImagePicker.ImagePickerAsset[]): Promise<string[]> {
     const photoIds: string[] = [];
     // One at a time, because a decoded photo can take 200 MB.
     for (const asset of assets) {
       const photoId = randomUUID();
       await savePhoto(photoId, await convertToJpeg(asset.uri));
+      deletePickerCopy(asset.uri);
       photoIds.push(photoId);
     }
     return photoIds;

@@ -16,6 +16,12 @@ export const phonePhotoService = createPhotoService({
     getPhotoDirectory().create({ idempotent: true });
     await new File(temporaryUri).move(getPhotoFile(photoId));
   },
+  deletePickerCopy(uri) {
+    // A URI outside the cache would be the user's own file.
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
   getPhotoUri(photoId) {
     const file = getPhotoFile(photoId);
     return file.exists ? file.uri : null;

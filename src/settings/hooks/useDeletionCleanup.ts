@@ -9,7 +9,6 @@ import { removeOutbox } from "@/outbox/outboxStore";
 import type { RecordKind } from "@/outbox/RecordKind";
 import { useServices } from "@/services/AppServices";
 import { deletionStore } from "@/settings/deletionStore";
-import { clearSendAttempt } from "@/sos/sendAttempt";
 import { warnStorageFailure } from "@/storage/storedValue";
 import { useStore } from "@/storage/useStore";
 import { showToast } from "@/ui/feedback/Toast";
@@ -30,7 +29,6 @@ export function useDeletionCleanup(kinds: RecordKind[]): void {
   const { request } = useStore(deletionStore);
 
   const finishDeletion = useEffectEvent(async (userId: string) => {
-    clearSendAttempt();
     await removeOutbox(kinds, { queryClient, services, userId }).catch(warnStorageFailure);
     deletionStore.request = null;
     showToast(t("deletion.done"));

@@ -28,8 +28,9 @@ function createService(size = { width: 4032, height: 3024 }) {
     .mocked(ImagePicker.launchCameraAsync)
     .mockResolvedValue({ canceled: false, assets: [ASSET] });
   const savePhoto = jest.fn();
-  const service = createPhotoService({ ...createFakePhotoService(), savePhoto });
-  return { service, savePhoto, resize: context.resize };
+  const deletePickerCopy = jest.fn();
+  const service = createPhotoService({ ...createFakePhotoService(), savePhoto, deletePickerCopy });
+  return { service, savePhoto, deletePickerCopy, resize: context.resize };
 }
 
 it("saves a re-encoded JPEG instead of the camera's file", async () => {
@@ -38,6 +39,14 @@ it("saves a re-encoded JPEG instead of the camera's file", async () => {
   const photoId = await service.takePhoto();
 
   expect(savePhoto.mock.calls).toEqual([[photoId, "file:///cache/converted.jpeg"]]);
+});
+
+it("deletes the camera's file", async () => {
+  const { service, deletePickerCopy } = createService();
+
+  await service.takePhoto();
+
+  expect(deletePickerCopy.mock.calls).toEqual([[ASSET.uri]]);
 });
 
 it.each([

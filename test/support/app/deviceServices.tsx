@@ -8,7 +8,10 @@ export function createDeviceServices() {
   return {
     dialogs: { requestConfirmation: jest.fn(async (_confirmation) => true) },
     photos: createFakePhotoService(),
-    sharing: { shareCsvFile: jest.fn(async (_fileName: string, _csv: string) => undefined) },
+    sharing: {
+      shareCsvFile: jest.fn(async (_fileName: string, _csv: string) => undefined),
+      deleteSharedFiles: jest.fn(async () => undefined),
+    },
     DateTimePicker: ({ label, ...props }) => <View accessible aria-label={label} {...props} />,
     MapView: FakeMapView,
   };
