@@ -29,7 +29,7 @@ export const backendCommands: DevCommand[] = [
   {
     name: "clock",
     parameters: "<minutes>",
-    description: "Set the server's clock this far from the real time; 0 resets it",
+    description: "Offset the server's clock from the real time; 0 resets it",
     async run({ services }, [minutes]) {
       const offsetMinutes = number().label("minutes").required().validateSync(minutes);
       services.clock.setTime(Date.now() + offsetMinutes * millisecondsInMinute);

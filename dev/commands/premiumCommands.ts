@@ -73,13 +73,13 @@ export const premiumCommands: DevCommand[] = [
   },
   {
     name: "store-purchase",
-    parameters: "<plan ID> <user ID>",
-    description: "Buy a plan at the store, without telling the server",
+    parameters: "<planId> <userId>",
+    description: "Buy a plan at the store, without sending its receipt to the server",
     run: purchasePlan,
   },
   {
     name: "store-record",
-    parameters: "<user ID>",
+    parameters: "<userId>",
     description: "Show a user's subscription and receipt at the store",
     run: async ({ services }, [userId = ""]) => services.receiptVerifier.findRecord(userId),
   },

@@ -30,7 +30,7 @@ export const sosCommands: DevCommand[] = [
   {
     name: "nearby",
     parameters: "[count] [lat lon]",
-    description: "Place visible users around a position for 15 minutes",
+    description: "Create visible users around a position for 15 minutes",
     async run({ services }, [count, ...coordinates]) {
       const center = parseCenter(coordinates);
       const positions = range(countSchema.validateSync(count)).map((index) =>

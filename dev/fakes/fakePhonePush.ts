@@ -15,7 +15,8 @@ export function createFakePhonePush(tokenValue: string): FakePhonePush {
   const unhandledTargets: PushTarget[] = [];
 
   function deliverTargets(): void {
-    if (openListener) unhandledTargets.splice(0).forEach((target) => openListener?.(target));
+    if (!openListener) return;
+    for (const target of unhandledTargets.splice(0)) openListener(target);
   }
 
   return {

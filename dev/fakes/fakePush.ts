@@ -1,6 +1,6 @@
-import { appendFileSync, existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import { appendJsonLine, readJsonLines } from "@/dev/fakes/jsonLines";
 import type { PushPayload } from "@/domain/notifications/push";
 import type { Push } from "@/functions/services/ServerServices";
 
@@ -16,14 +16,10 @@ export function createFakePush(stateDirectory: string): FakePush {
   const logPath = path.join(stateDirectory, "pushes.jsonl");
   return {
     async send(token, payload) {
-      appendFileSync(logPath, `${JSON.stringify({ tokenValue: token.value, payload })}\n`);
+      appendJsonLine(logPath, { tokenValue: token.value, payload });
     },
     listPushes(tokenValue) {
-      if (!existsSync(logPath)) return [];
-      return readFileSync(logPath, "utf8")
-        .split("\n")
-        .filter(Boolean)
-        .map((line): RecordedPush => JSON.parse(line))
+      return readJsonLines<RecordedPush>(logPath)
         .filter((push) => push.tokenValue === tokenValue)
         .map((push) => push.payload);
     },

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { appendFileSync, existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import { appendJsonLine, readJsonLines } from "@/dev/fakes/jsonLines";
 import type { ReceiptVerifier, Subscription } from "@/functions/services/ServerServices";
 
 export const STORE_MODES = ["purchased", "cancelled", "refused", "pending", "unavailable"] as const;
@@ -21,9 +21,7 @@ export function createFakeStore(stateDirectory: string): FakeStore {
   const logPath = path.join(stateDirectory, "subscriptions.jsonl");
 
   function readRecords(): StoreRecord[] {
-    if (!existsSync(logPath)) return [];
-    const lines = readFileSync(logPath, "utf8").split("\n").filter(Boolean);
-    return lines.map((line) => JSON.parse(line));
+    return readJsonLines(logPath);
   }
 
   function findRecord(userId: string): StoreRecord | null {
@@ -36,7 +34,7 @@ export function createFakeStore(stateDirectory: string): FakeStore {
     setSubscriptionExpiry(userId, expiresAt) {
       const receipt = findRecord(userId)?.receipt ?? randomUUID();
       const subscription = { id: `subscription-${userId}`, userId, expiresAt };
-      appendFileSync(logPath, `${JSON.stringify({ receipt, subscription })}\n`);
+      appendJsonLine(logPath, { receipt, subscription });
       return receipt;
     },
     verifyReceipt: async (receipt) =>

@@ -15,7 +15,7 @@ import { STATION_CODES } from "@/dev/hubeau/stationCodes";
 
 const HEIGHT_ONLY_CODES = [STATION_CODES.heightOnly, "O200004001", "P514001001", "U260404001"];
 
-/** The stations below a dam, with the hour at which a release reaches each. */
+/** The stations below a dam, with the hours from `originTime` to the start of a release at each. */
 const RELEASE_HOURS: Record<string, number> = {
   [STATION_CODES.ain]: -1.2,
   V294201001: 2.5,

@@ -34,8 +34,10 @@ function createFailureHandler(state: FakeHubeauState): RequestHandler {
     if (kind === "hang") return;
     if (kind === "error") {
       response.status(500).json({ code: "Internal server error", message: "", field_errors: null });
-    } else if (kind === "unavailable" || kind === "html") {
-      response.status(kind === "html" ? 200 : 503).send(MAINTENANCE_PAGE);
+    } else if (kind === "unavailable") {
+      response.status(503).send(MAINTENANCE_PAGE);
+    } else if (kind === "html") {
+      response.status(200).send(MAINTENANCE_PAGE);
     } else if (getRequestUrl(request).href.length > MAX_URL_LENGTH) {
       response.sendStatus(414);
     } else {

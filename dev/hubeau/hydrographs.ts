@@ -18,7 +18,8 @@ function getPseudoRandom(seed: number, index: number): number {
 function getNoise(seed: number, position: number): number {
   const index = Math.floor(position);
   const start = getPseudoRandom(seed, index);
-  return 2 * (start + (getPseudoRandom(seed, index + 1) - start) * (position - index)) - 1;
+  const end = getPseudoRandom(seed, index + 1);
+  return 2 * (start + (end - start) * (position - index)) - 1;
 }
 
 /** A quick rise to about 1 at `age` 1, then a long recession as the ground drains. */

@@ -18,11 +18,11 @@ export async function createSeededUser(
     status === "free" ? "free" : "premium",
     email,
   );
-  await seedFavourites(context, user);
+  await seedFavourites(user);
   if (status === "free") return user;
 
   await seedAlerts(context, user);
-  await seedExitPoints(context, user);
+  await seedExitPoints(user);
   await seedCatches(context, user);
   await seedReports(context, user);
   await setPremiumStatus(user.id, status, context.services.clock.getTime());

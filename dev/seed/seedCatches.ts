@@ -13,7 +13,7 @@ type SampleCatch = Pick<
   "lat" | "lengthCm" | "lon" | "species" | "stationCode" | "weightG"
 > & {
   ageDays: number;
-  hours: number;
+  hourOfDay: number;
   note?: string;
   photoNames?: SamplePhotoName[];
 };
@@ -29,7 +29,7 @@ const SAMPLE_CATCHES: SampleCatch[] = [
     lengthCm: 42,
     weightG: 810,
     ageDays: 1,
-    hours: 7,
+    hourOfDay: 7,
     note: "En nymphe à vue, en queue de radier. Remise à l'eau.",
     photoNames: ["trout", "trout"],
   },
@@ -39,7 +39,7 @@ const SAMPLE_CATCHES: SampleCatch[] = [
     lengthCm: 36,
     weightG: null,
     ageDays: 2,
-    hours: 17,
+    hourOfDay: 17,
     photoNames: ["grayling"],
   },
   {
@@ -48,7 +48,7 @@ const SAMPLE_CATCHES: SampleCatch[] = [
     lengthCm: 71,
     weightG: 2650,
     ageDays: 5,
-    hours: 9,
+    hourOfDay: 9,
     photoNames: ["pike"],
   },
   {
@@ -59,7 +59,7 @@ const SAMPLE_CATCHES: SampleCatch[] = [
     lengthCm: 47.5,
     weightG: null,
     ageDays: 19,
-    hours: 14,
+    hourOfDay: 14,
   },
   {
     ...SAONE,
@@ -68,21 +68,21 @@ const SAMPLE_CATCHES: SampleCatch[] = [
     lengthCm: 31,
     weightG: 420,
     ageDays: 45,
-    hours: 16,
+    hourOfDay: 16,
     photoNames: ["perch"],
   },
 ];
 
 export async function seedCatches({ services }: DevContext, user: TestUser): Promise<void> {
   const now = services.clock.getTime();
-  for (const { ageDays, hours, note = null, photoNames = [], ...fields } of SAMPLE_CATCHES) {
+  for (const { ageDays, hourOfDay, note = null, photoNames = [], ...fields } of SAMPLE_CATCHES) {
     await user.call("saveCatch", {
       ...fields,
       id: randomUUID(),
       note,
       photoIds: await Promise.all(photoNames.map((name) => uploadSamplePhoto(user, name))),
       caughtAt: set(subDays(now, ageDays), {
-        hours,
+        hours: hourOfDay,
         minutes: 15,
         seconds: 0,
         milliseconds: 0,

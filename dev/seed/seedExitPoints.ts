@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 
-import type { DevContext } from "@/dev/backend/DevContext";
 import type { TestUser } from "@/dev/seed/users";
 
 /** On the Ain, downstream and upstream of the development position at Pont-d'Ain. */
@@ -9,7 +8,7 @@ const SAMPLE_EXIT_POINTS = [
   { label: "Parking d’Oussiat", lat: 46.0672, lon: 5.3668 },
 ];
 
-export async function seedExitPoints(_context: DevContext, user: TestUser): Promise<void> {
+export async function seedExitPoints(user: TestUser): Promise<void> {
   for (const exitPoint of SAMPLE_EXIT_POINTS) {
     await user.call("saveExitPoint", { id: randomUUID(), ...exitPoint });
   }

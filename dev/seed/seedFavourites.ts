@@ -1,9 +1,8 @@
-import type { DevContext } from "@/dev/backend/DevContext";
+import { STATION_CODES } from "@/dev/hubeau/stationCodes";
 import type { TestUser } from "@/dev/seed/users";
 
-/** The Ain at Pont-d'Ain, the Orb at Bédarieux and the Seine at Alfortville. */
-const STATION_CODES = ["V271201001", "Y251002001", "F490000104"];
+const FAVOURITE_CODES = [STATION_CODES.ain, STATION_CODES.orb, STATION_CODES.seine];
 
-export async function seedFavourites(_context: DevContext, user: TestUser): Promise<void> {
-  for (const stationCode of STATION_CODES) await user.call("addFavourite", { stationCode });
+export async function seedFavourites(user: TestUser): Promise<void> {
+  for (const stationCode of FAVOURITE_CODES) await user.call("addFavourite", { stationCode });
 }

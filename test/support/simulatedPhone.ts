@@ -21,7 +21,7 @@ export async function startSimulatedPhone(user: TestUser) {
   let queryClient = createQueryClient();
   let closeOutbox: (() => void) | undefined;
 
-  async function call(name, input) {
+  async function callFunction(name, input) {
     const outcome = outcomes.shift() ?? "answered";
     if (outcome === "delayed") delayedRequests.push(() => user.call(name, input));
     if (outcome === "delayed" || outcome === "disconnected") throw new ApiError("network", outcome);
@@ -37,7 +37,7 @@ export async function startSimulatedPhone(user: TestUser) {
     await restoreQueries(queryClient);
     closeOutbox = openOutbox([catchKind], {
       queryClient,
-      services: { backend: { call }, photos },
+      services: { backend: { call: callFunction }, photos },
       userId: user.id,
     });
     await getOutbox().loadEntries();
