@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { delay } from "es-toolkit";
 import { router } from "expo-router";
 
 import type { PremiumStatus } from "@/domain/account/account";
@@ -9,7 +10,7 @@ import { AUTH_USER } from "@/test/support/app/fakeAuth";
 import { createFavouriteHandlers, ORB } from "@/test/support/app/favourites";
 import { pressButton } from "@/test/support/app/formActions";
 import { renderApp } from "@/test/support/app/renderApp";
-import { AIN, SAONE, SEINE } from "@/test/support/app/sampleData";
+import { AIN, buildAccount, SAONE, SEINE } from "@/test/support/app/sampleData";
 
 const ADD = "Add to favourites";
 const REMOVE = "Remove from favourites";
@@ -113,6 +114,22 @@ it("opens the Paywall when only the server knows that the limit is reached", asy
   });
 
   await pressButton(ADD);
+
+  await waitFor(() => expect(app.getPathname()).toBe("/paywall"));
+});
+
+it("opens the Paywall when the account loads between the tap and the refusal", async () => {
+  let resolveAccount, rejectAddition;
+  const app = await renderStation("free", [], {
+    getAccount: () => new Promise((resolve) => (resolveAccount = resolve)),
+    addFavourite: () => new Promise((_resolve, reject) => (rejectAddition = reject)),
+  });
+  await pressButton(ADD);
+  await screen.findByLabelText(REMOVE);
+  resolveAccount(buildAccount("free"));
+  await act(() => delay(50));
+
+  rejectAddition(new ApiError("favourite-limit", "Refused by the test"));
 
   await waitFor(() => expect(app.getPathname()).toBe("/paywall"));
 });

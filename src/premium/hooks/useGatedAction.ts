@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useAccount } from "@/account/hooks/useAccount";
 import { openSignInAndReturn } from "@/account/openSignIn";
@@ -24,30 +24,30 @@ export function useGatedAction<Args extends unknown[]>(
   const access = useAccess();
   const { isLoading: isAccountLoading } = useAccount();
   const isFocused = useIsFocused();
-  const pendingCall = useRef<{ args: Args; blockedBy: Requirement | "loading" }>(null);
+  const pendingCall = useRef<{ args: Args; promptedFor?: Requirement }>(null);
+  const [callCount, setCallCount] = useState(0);
   const unmetRequirement = findUnmetRequirement(requirement, access);
 
-  function runAction(...args: Args): void {
-    if (unmetRequirement === null) return action(...args);
-    if (isAccountLoading) {
-      // The user can turn out to be premium.
-      pendingCall.current = { args, blockedBy: "loading" };
-      return;
-    }
-    pendingCall.current = { args, blockedBy: unmetRequirement };
-    if (unmetRequirement === "account") openSignInAndReturn();
-    else openPaywall();
-  }
-
-  const resumeAction = useEffectEvent(() => {
+  const advanceCall = useEffectEvent(() => {
     const call = pendingCall.current;
     pendingCall.current = null;
-    if (call && call.blockedBy !== unmetRequirement) runAction(...call.args);
-  });
-  const canResume = isFocused && !isAccountLoading;
-  useEffect(() => {
-    if (canResume) resumeAction();
-  }, [canResume]);
+    if (!call || call.promptedFor === unmetRequirement) return;
+    if (unmetRequirement === null) return action(...call.args);
 
-  return runAction;
+    pendingCall.current = { args: call.args, promptedFor: unmetRequirement };
+    if (unmetRequirement === "account") openSignInAndReturn();
+    else openPaywall();
+  });
+
+  // While the account loads, the user can still turn out to be premium.
+  const canAdvance = isFocused && (unmetRequirement === null || !isAccountLoading);
+  useEffect(() => {
+    if (canAdvance) advanceCall();
+  }, [canAdvance, callCount]);
+
+  // The effect decides, so that a callback from an earlier render acts on the current access.
+  return (...args) => {
+    pendingCall.current = { args };
+    setCallCount((count) => count + 1);
+  };
 }
