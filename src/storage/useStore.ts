@@ -6,8 +6,9 @@ import { type Snapshot, snapshot, subscribe } from "valtio/vanilla";
  * access-tracking proxy, which misses the reads that the React Compiler memoises.
  */
 export function useStore<State extends object>(store: State): Snapshot<State> {
+  // Notified synchronously, or the caret of a text input bound to the store would jump.
   const subscribeToStore = useCallback(
-    (onChange: () => void) => subscribe(store, onChange),
+    (onChange: () => void) => subscribe(store, onChange, true),
     [store],
   );
   return useSyncExternalStore(subscribeToStore, () => snapshot(store));

@@ -17,7 +17,7 @@ export const en = {
     message: "This catch is no longer in your log.",
     action: "Go to the catch log",
   },
-  totals: { year: "This year", species: "Species", longest: "Longest" },
+  totals: { year: "In {{year}}", species: "Species", longest: "Longest" },
   detail: { title: "Catch" },
   conditions: {
     title: "Conditions at {{time}}",

@@ -27,7 +27,7 @@ export function Measurement({ value, unit, variant = "cardTitle", color }: Props
 }
 
 const styles = StyleSheet.create({
-  value: { fontWeight: "700", fontVariant: ["tabular-nums"] },
+  value: { flexShrink: 0, fontWeight: "700", fontVariant: ["tabular-nums"] },
   // A nested line height would apply to the whole line on Android and clip the value.
   unit: { fontWeight: "400", letterSpacing: 0, lineHeight: undefined },
 });

@@ -42,6 +42,13 @@ export function StatTileRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  tile: { flexGrow: 1, minWidth: "28%", padding: 12, gap: 4 },
+  tile: {
+    flexGrow: 1,
+    minWidth: "28%",
+    paddingVertical: 12,
+    paddingLeft: 12,
+    paddingRight: 4,
+    gap: 4,
+  },
   heading: { flexDirection: "row", alignItems: "center", gap: 4 },
 });
