@@ -11,6 +11,10 @@ runScript(async () => {
   const [command, ...args] = process.argv.slice(2);
   if (!command) throw new SetupError("Usage: runWithBackend.ts <command> [arguments]");
 
+  // In a run this short, fully optimising the Firestore emulator costs more time than it saves.
+  process.env.JAVA_TOOL_OPTIONS ??= "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC";
+  // Rendering creates many short-lived objects, so a larger young generation saves collections.
+  process.env.NODE_OPTIONS ??= "--max-semi-space-size=64";
   const backend = await startBackend({ ports: await findFreePorts() });
   try {
     await seedReferenceData(backend);

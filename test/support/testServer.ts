@@ -22,9 +22,10 @@ import { createFakeWeatherSource } from "@/test/support/fakeWeatherSource";
 /** The server's time at the start of each test: 12:00 in Paris. */
 export const START_TIME = Date.parse("2026-06-15T10:00:00Z");
 
-const cleanups: (() => Promise<unknown>)[] = [];
+const cleanups = { test: [], file: [] };
 
-afterEach(() => Promise.all(cleanups.splice(0).map((cleanUp) => cleanUp())));
+afterEach(() => Promise.all(cleanups.test.splice(0).map((cleanUp) => cleanUp())));
+afterAll(() => Promise.all(cleanups.file.map((cleanUp) => cleanUp())));
 
 function createStoppedClock() {
   let currentTime = START_TIME;
@@ -38,11 +39,12 @@ function createStoppedClock() {
 
 /**
  * Runs the functions in this process against the Auth and Firestore emulators, with an empty
- * database, a stopped clock and fakes of their own. The server stops when the test ends.
+ * database, a stopped clock and fakes of their own. The server stops when its `scope` ends.
  */
 export async function startTestServer({
   recordedDataDirectory,
-}: { recordedDataDirectory?: string } = {}) {
+  scope = "test",
+}: { recordedDataDirectory?: string; scope?: "test" | "file" } = {}) {
   const backendConfig = readBackendConfig();
   const ports = {
     ...backendConfig.ports,
@@ -65,7 +67,7 @@ export async function startTestServer({
   const hubeau = await startFakeHubeau({ port: ports.hubeau, clock, recordedDataDirectory });
   initializeAdminApp();
   getFirestore().settings({ projectId: `demo-${randomUUID()}` });
-  cleanups.push(
+  cleanups[scope].push(
     hubeau.stop,
     smtp.stop,
     () => rm(stateDirectory, { recursive: true }),

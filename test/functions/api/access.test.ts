@@ -4,8 +4,14 @@ import { startTestServer } from "@/test/support/testServer";
 const PRIVATE_ROWS = CONTRACT_ROWS.filter(({ accessLevel }) => accessLevel !== "public");
 const PREMIUM_ROWS = CONTRACT_ROWS.filter(({ accessLevel }) => accessLevel === "premium");
 
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer({ scope: "file" });
+});
+
 it("has a row for every deployed callable function", async () => {
-  const { functions } = await startTestServer();
+  const { functions } = server;
 
   const callableNames = Object.keys(functions).filter(
     (name) => functions[name].__endpoint.callableTrigger,
@@ -15,8 +21,6 @@ it("has a row for every deployed callable function", async () => {
 });
 
 it.each(PRIVATE_ROWS)("$name refuses a signed-out caller", async ({ name, input }) => {
-  const server = await startTestServer();
-
   await expect(server.callSignedOut(name, input)).rejects.toMatchObject({
     reason: "unauthenticated",
   });
@@ -24,7 +28,6 @@ it.each(PRIVATE_ROWS)("$name refuses a signed-out caller", async ({ name, input 
 
 describe.each(["free", "lapsed"])("for a %s user", (status) => {
   it.each(PREMIUM_ROWS)("$name requires premium", async ({ name, input }) => {
-    const server = await startTestServer();
     const user = await server.createUser(status);
 
     await expect(user.call(name, input)).rejects.toMatchObject({ reason: "premium-required" });

@@ -15,14 +15,21 @@ const OWNER_CALLS = [
   "submitReport",
 ];
 
-/** The owner has a record of each kind, with the IDs that the stranger's sample inputs name. */
-async function createOwnerAndStranger() {
-  const server = await startTestServer();
+let server;
+let owner;
+let stranger;
+
+// The owner has a record of each kind, with the IDs that the stranger's sample inputs name.
+beforeAll(async () => {
+  server = await startTestServer({ scope: "file" });
   await storeStations([{}]);
-  const owner = await server.createUser("premium");
+  owner = await server.createUser("premium");
   for (const name of OWNER_CALLS) await owner.call(name, CONTRACT_TABLE[name][1]);
-  return { owner, stranger: await server.createUser("premium") };
-}
+});
+
+beforeEach(async () => {
+  stranger = await server.createUser("premium");
+});
 
 async function readUserDocuments(userId) {
   const queries = [
@@ -37,7 +44,6 @@ async function readUserDocuments(userId) {
 }
 
 it.each(CONTRACT_ROWS)("$name changes no document of another user", async ({ name, input }) => {
-  const { owner, stranger } = await createOwnerAndStranger();
   const expectedDocuments = await readUserDocuments(owner.id);
 
   await Promise.allSettled([stranger.call(name, { ...input, userId: owner.id })]);
@@ -55,8 +61,6 @@ it.each([
   ["listReceivedDistressAlerts", []],
   ["listReports", []],
 ])("%s returns no record of another user", async (name, expected) => {
-  const { owner, stranger } = await createOwnerAndStranger();
-
   const result = await stranger.call(name, { ...CONTRACT_TABLE[name][1], userId: owner.id });
 
   expect(result).toEqual(expected);
@@ -65,8 +69,6 @@ it.each([
 it.each(["acknowledgeDistressAlert", "cancelDistressAlert", "getDistressAlert", "retryReport"])(
   "%s does not find the record of another user",
   async (name) => {
-    const { stranger } = await createOwnerAndStranger();
-
     await expect(stranger.call(name, CONTRACT_TABLE[name][1])).rejects.toMatchObject({
       reason: "not-found",
     });

@@ -23,7 +23,7 @@ async function publishFlow(point: SeriesPoint) {
   await publishReadings(stations, [{ stationCode: ain, quantity: "flow", points: [point] }]);
 }
 
-function revalidate(response: Response) {
+function revalidateResponse(response: Response) {
   const headers = { "If-None-Match": response.headers.get("ETag") ?? "" };
   return fetch(response.url, { headers, cache: "no-cache" });
 }
@@ -74,14 +74,14 @@ describe("after a poll", () => {
     const response = await fetch(`${baseUrl}/getStations`);
     await publishFlow(buildPoint(10, 6));
 
-    expect((await revalidate(response)).status).toBe(304);
+    expect((await revalidateResponse(response)).status).toBe(304);
   });
 
   it("answers 200 if a poll changed the content", async () => {
     const response = await fetch(`${baseUrl}/getLatestReadings`);
     await publishFlow(buildPoint(10, 6));
 
-    expect((await revalidate(response)).status).toBe(200);
+    expect((await revalidateResponse(response)).status).toBe(200);
   });
 
   it("refuses a POST", async () => {

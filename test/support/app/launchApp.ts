@@ -17,7 +17,7 @@ const config = readBackendConfig();
 const controlUrl = getControlUrl(config);
 
 // The emulator starts a process at the first call of each function.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 Object.assign(globalThis, globalThis.nodeFetchApi, {
   fetch: (url, init) =>

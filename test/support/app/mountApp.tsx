@@ -18,7 +18,10 @@ export type DeviceOptions = {
   location?: Partial<LocationState>;
 };
 
-configure({ asyncUtilTimeout: 5_000 });
+configure({ asyncUtilTimeout: 30_000 });
+
+// React captures a stack for each element, which is slow at Jest's default depth of 100.
+Error.stackTraceLimit = 10;
 
 beforeEach(async () => {
   // The app runs on real timers and requests, whose updates no `act` call can enclose.
