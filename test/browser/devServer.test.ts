@@ -63,7 +63,7 @@ describe("npm run dev", () => {
   it("shows the sample favourites of a test login", async () => {
     const page = await openPreview("/favourites?login=premium@example.test");
 
-    expect(await page.getByText(/^Bédarieux/).innerText()).toContain("il y a");
+    expect(await page.getByText(/^Bédarieux/).innerText()).toMatch(/il\sy\sa/);
   });
 
   it("names the busy port when started twice", () => {

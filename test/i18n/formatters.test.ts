@@ -8,10 +8,10 @@ const { formatAge, formatDay, formatDistance } = createFormatters("en");
 
 it.each([
   [-3, "just now"],
-  [59, "59 min ago"],
-  [60, "1 h ago"],
-  [2_879, "47 h ago"],
-  [2_880, "2 d ago"],
+  [59, "59\u00a0min\u00a0ago"],
+  [60, "1\u00a0h\u00a0ago"],
+  [2_879, "47\u00a0h\u00a0ago"],
+  [2_880, "2\u00a0d\u00a0ago"],
 ])("formats an age of %d minutes as %s", (minutes, expected) => {
   expect(formatAge(NOW - minutes * 60_000, NOW)).toBe(expected);
 });

@@ -19,7 +19,7 @@ export function FavouriteHeading({ favourite: { station, latestReading }, now }:
   const lineStyle = useHasLargeText() ? undefined : styles.line;
   const summary = summariseReading(latestReading, now);
   // With no-break spaces, the age moves to the next line as a whole.
-  const age = summary && formatAge(summary.point.time, now).replaceAll(" ", "\u00a0");
+  const age = summary && formatAge(summary.point.time, now);
 
   return (
     <View style={styles.heading}>

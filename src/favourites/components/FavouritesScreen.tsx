@@ -8,11 +8,10 @@ import { useUserId } from "@/account/session";
 import type { Favourite } from "@/domain/favourites/favourite";
 import { FavouriteList } from "@/favourites/components/FavouriteList";
 import { useFavourites } from "@/favourites/hooks/useFavourites";
-import { Banner, OfflineBanner } from "@/ui/feedback/Banner";
+import { OfflineBanner } from "@/ui/feedback/Banner";
 import { EmptyState } from "@/ui/feedback/EmptyState";
 import { ErrorState } from "@/ui/feedback/ErrorState";
 import { SkeletonCards } from "@/ui/feedback/Skeleton";
-import { useIsOnline } from "@/ui/hooks/useIsOnline";
 import { TabScreen } from "@/ui/layout/TabScreen";
 import { SCREEN_PADDING } from "@/ui/theme";
 
@@ -41,7 +40,6 @@ export function FavouritesScreen({
 function FavouritesContent({ renderAlertStatus }: ContentProps): ReactNode {
   const { t } = useTranslation(["favourites", "common"]);
   const userId = useUserId();
-  const isOnline = useIsOnline();
   const { data: favourites, error, refetch } = useFavourites();
 
   if (userId === null) {
@@ -73,8 +71,7 @@ function FavouritesContent({ renderAlertStatus }: ContentProps): ReactNode {
   }
   return (
     <>
-      <OfflineBanner />
-      {error && isOnline && <Banner icon="alert-circle-outline" message={t("refreshFailed")} />}
+      <OfflineBanner hasRefreshFailed={error !== null} />
       <FavouriteList
         favourites={favourites}
         renderAlertStatus={renderAlertStatus}

@@ -10,7 +10,6 @@ export const en = {
   moveDown: "Move down",
   moved: "Moved to position {{position}} of {{total}}",
   reorderHint: "Touch and hold a card to move it.",
-  refreshFailed: "Couldn't refresh. Showing the last data received.",
   lapsed: "Your Premium has ended. You keep your favourites, without alerts or weather.",
   freeLimit: {
     title: "{{used}} of {{limit}} free favourites",
@@ -39,7 +38,6 @@ export const fr: typeof en = {
   moveDown: "Descendre",
   moved: "Déplacé en position {{position}} sur {{total}}",
   reorderHint: "Appuyez longuement sur un favori pour le déplacer.",
-  refreshFailed: "Actualisation impossible. Voici les dernières données reçues.",
   lapsed: "Votre abonnement Premium a pris fin. Vous gardez vos favoris, sans alertes ni météo.",
   freeLimit: {
     title: "Favoris gratuits\u00a0: {{used}}/{{limit}}",

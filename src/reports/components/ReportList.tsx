@@ -59,7 +59,7 @@ export function ReportList(): ReactNode {
   // The button does not wait for the list: a first report can be made with no connection.
   return (
     <>
-      {reports.length > 0 && <OfflineBanner />}
+      {reports.length > 0 && <OfflineBanner hasRefreshFailed={query.isError} />}
       <View style={styles.content}>{renderContent()}</View>
       <Button icon="camera" {...newReportAction} />
     </>
