@@ -75,6 +75,12 @@ export const stationScenarios: Record<string, Scenario> = {
     await saveScreenshot("offline");
   },
 
+  async "stations-crash"({ page, openApp, saveScreenshot }) {
+    await page.route("**/getStations", (route) => route.fulfill({ json: [null] }));
+    await openApp("/");
+    await saveScreenshot();
+  },
+
   async "not-found"({ openApp, saveScreenshot }) {
     await openApp("/station/X000000000");
     await saveScreenshot("station");
