@@ -10,7 +10,8 @@ export function createReadingFunctions(
   services: ServerServices,
 ): Callables<ReadingsApi> & { getLatestReadings: HttpsFunction } {
   return {
-    getLatestReadings: createSnapshotFunction("latestReadings", { maxAgeSeconds: 60 }),
+    // Always revalidated, so that a tapped push or a pull never shows the previous poll.
+    getLatestReadings: createSnapshotFunction("latestReadings", { maxAgeSeconds: 0 }),
     getStationHistory: createPublicCallable(services, getStationHistory),
   };
 }

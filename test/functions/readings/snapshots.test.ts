@@ -56,7 +56,7 @@ describe("after a poll", () => {
 
     expect(Object.fromEntries(response.headers)).toMatchObject({
       "access-control-allow-origin": "*",
-      "cache-control": "public, max-age=60",
+      "cache-control": "public, max-age=0",
       "content-encoding": "gzip",
     });
   });
