@@ -4,6 +4,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { DEV_POSITION } from "@/dev/backend/config";
 import { getLocationWatcherCount, locationModule } from "@/test/support/app/fakeLocation";
 import { getMapProps } from "@/test/support/app/fakeMapView";
+import { buildFavourite } from "@/test/support/app/favourites";
 import { renderApp } from "@/test/support/app/renderApp";
 import { AIN, buildLatestPoint } from "@/test/support/app/sampleData";
 
@@ -13,7 +14,7 @@ const CAR_PARK = { id: "exit-2", label: "Car park", lat: 46.0672, lon: 5.3668, c
 function renderMapTab(options: Parameters<typeof renderApp>[0] = {}) {
   const handlers = {
     listExitPoints: () => [OLD_BRIDGE, CAR_PARK],
-    listFavourites: () => [{ station: AIN }],
+    listFavourites: () => [buildFavourite(AIN)],
     ...options.handlers,
   };
   return renderApp({ path: "/map", status: "premium", ...options, handlers });

@@ -2,12 +2,12 @@ import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { formatStationLabel, type Station } from "@/domain/stations/station";
-import { useFavouriteStations } from "@/favourites/hooks/useFavourites";
+import type { Favourite } from "@/domain/favourites/favourite";
+import { formatStationLabel } from "@/domain/stations/station";
+import { useFavourites } from "@/favourites/hooks/useFavourites";
 import { useFormatters } from "@/i18n/useFormatters";
 import { PointLabel } from "@/mapTab/components/PointLabel";
 import type { MapMarker, PointLayer } from "@/services/map/MapViewProps";
-import { useLatestReadings } from "@/stations/hooks/useStations";
 import { summariseReading } from "@/stations/readingSummary";
 import { useNow } from "@/ui/hooks/useNow";
 import { useColors } from "@/ui/theme";
@@ -22,11 +22,10 @@ export function useStationLayer(): { layer: PointLayer; labels: MapMarker[] } {
   const { formatValueWithUnit } = useFormatters();
   const colors = useColors();
   const now = useNow();
-  const stations = useFavouriteStations();
-  const { data: readings } = useLatestReadings();
+  const { data: favourites = [] } = useFavourites();
 
-  function buildLabel(station: Station): MapMarker {
-    const summary = summariseReading(readings?.[station.code] ?? {}, now);
+  function buildLabel({ station, latestReading }: Favourite): MapMarker {
+    const summary = summariseReading(latestReading, now);
     const value = summary && formatValueWithUnit(summary.point.value, summary.quantity);
     const isStale = summary?.isStale;
     return {
@@ -50,11 +49,11 @@ export function useStationLayer(): { layer: PointLayer; labels: MapMarker[] } {
   return {
     layer: {
       id: "stations",
-      points: stations.map(({ code, lat, lon }) => ({ id: code, lat, lon })),
+      points: favourites.map(({ station: { code, lat, lon } }) => ({ id: code, lat, lon })),
       color: colors.primary,
       outlineColor: colors.markerOutline,
       onPress: openStation,
     },
-    labels: stations.map(buildLabel),
+    labels: favourites.map(buildLabel),
   };
 }
