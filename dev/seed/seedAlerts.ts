@@ -46,7 +46,8 @@ function replayPoints(initialRule: AlertRule, points: SeriesPoint[]): RuleUpdate
     for (const event of evaluation.events) events.set(event.id, event);
     if (pushedEvent) events.set(pushedEvent.id, { ...pushedEvent, delivered: true });
   }
-  return { rule, events: [...events.values()] };
+  // With no cooldown in progress, the first reading that a developer feeds gives a push.
+  return { rule: { ...rule, lastSentAt: null, pendingAlert: null }, events: [...events.values()] };
 }
 
 /** Saves two rules, with the events that they would have given over the last day. */
