@@ -129,9 +129,11 @@ describe("content", () => {
   });
 
   it("marks a flow older than 2 h as stale", async () => {
-    const getLatestReadings = () => ({ [AIN.code]: { flow: buildLatestPoint(41.8, 121) } });
+    const listFavourites = () => [
+      { ...buildFavourite(AIN), latestReading: { flow: buildLatestPoint(41.8, 121) } },
+    ];
 
-    await renderLocatedMapTab({ handlers: { getLatestReadings } });
+    await renderLocatedMapTab({ handlers: { listFavourites } });
 
     expect(await screen.findByLabelText(/41.8 m³\/s, Stale$/)).toBeVisible();
   });
